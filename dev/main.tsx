@@ -1,0 +1,15 @@
+import {createNavigationContainerRef} from '@react-navigation/native';
+import {createRoot} from 'react-dom/client';
+import App from '../App';
+import type {Routes} from '../src/navigation/routes';
+import {browserDevice} from './browserDevice';
+import {passOnBackButton, stopGhostClicks} from './browserHabits';
+
+const navigationRef = createNavigationContainerRef<Routes>();
+
+passOnBackButton(navigationRef);
+stopGhostClicks();
+
+createRoot(document.getElementById('root')!).render(
+  <App device={browserDevice} navigationRef={navigationRef} />,
+);

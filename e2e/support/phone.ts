@@ -1,0 +1,125 @@
+import type {CDPSession, Locator, Page} from '@playwright/test';
+
+export interface Point {
+  x: number;
+  y: number;
+  id?: number;
+}
+
+interface GameOptions {
+  players?: number;
+  format?: string;
+  life?: number;
+  layout?: string;
+  names?: string[];
+}
+
+/** A test id, or a locator. */
+type Target = string | Locator;
+
+/** Drives the preview with real touch events. */
+export class Phone {
+  touches = 0;
+
+  constructor(
+    readonly page: Page,
+    readonly cdp: CDPSession,
+  ) {}
+
+  static async open(page: Page, url: string): Promise<Phone> {
+    await page.goto(url);
+    return new Phone(page, await page.context().newCDPSession(page));
+  }
+
+  find(target: Target): Locator {
+    return (typeof target === 'string' ? this.page.getByTestId(target) : target).filter({visible: true});
+  }
+
+  text(text: string | RegExp): Locator {
+    return this.find(this.page.getByText(text));
+  }
+
+  /** Waits until the target is in view and has stopped moving. */
+  async box(target: Target): Promise<Point & {width: number; height: number}> {
+    const element = this.find(target).first();
+    await element.scrollIntoViewIfNeeded();
+    return (await element.boundingBox())!;
+  }
+
+  async centre(target: Target, id = 0): Promise<Point> {
+    const {x, y, width, height} = await this.box(target);
+    return {x: x + width / 2, y: y + height / 2, id};
+  }
+
+  /** A start or move lists every finger that is down; an end lists those that lift, or none for all. */
+  async touch(type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel', ...touchPoints: Point[]): Promise<void> {
+    await this.cdp.send('Input.dispatchTouchEvent', {type, touchPoints});
+  }
+
+  async tapAt(point: Point): Promise<void> {
+    this.touches++;
+    await this.touch('touchStart', point);
+    await this.touch('touchEnd');
+  }
+
+  async tap(...targets: Target[]): Promise<void> {
+    for (const target of targets) {
+      await this.tapAt(await this.centre(target));
+    }
+  }
+
+  async tapTimes(target: Target, times: number): Promise<void> {
+    const point = await this.centre(target);
+    for (let tap = 0; tap < times; tap++) {
+      await this.tapAt(point);
+    }
+  }
+
+  async swipe(target: Target, across: number, down: number): Promise<void> {
+    const {x, y} = await this.centre(target);
+    await this.touch('touchStart', {x, y});
+    for (let step = 1; step <= 6; step++) {
+      await this.touch('touchMove', {x: x + (across * step) / 6, y: y + (down * step) / 6});
+    }
+    await this.touch('touchEnd');
+  }
+
+  async startGame({players = 4, format, life, layout, names = []}: GameOptions = {}): Promise<void> {
+    await this.tap('home-new-game', `setup-players-${players}`);
+    if (format) {
+      await this.tap(`setup-format-${format}`);
+    }
+    if (layout) {
+      await this.tap(`setup-layout-${layout}`);
+    }
+    if (life) {
+      await this.find('setup-life').fill(String(life));
+    }
+    for (const [seat, name] of names.entries()) {
+      await this.find(`setup-name-${seat}`).fill(name);
+    }
+    await this.tap('setup-start');
+    await this.find('life-0').waitFor();
+  }
+
+  /** Enters an amount on the keypad of the open amount pad. */
+  async keyIn(amount: number): Promise<void> {
+    await this.tap('amount-other', ...[...String(amount)].map(digit => `key-${digit}`), 'key-ok');
+  }
+
+  async relaunch(): Promise<void> {
+    // About the least time in which a person can kill an app.
+    await this.page.waitForTimeout(200);
+    await this.page.reload();
+  }
+
+  async back(): Promise<void> {
+    await this.page.evaluate(
+      () =>
+        new Promise(resolve => {
+          addEventListener('popstate', () => setTimeout(resolve), {once: true});
+          history.back();
+        }),
+    );
+  }
+}

@@ -1,0 +1,41 @@
+import {StyleSheet, Text} from 'react-native';
+import {colors, common, radius, space, type} from '../theme';
+import Tappable from './Tappable';
+import type {TappableProps} from './Tappable';
+
+interface ChoiceProps extends TappableProps {
+  label: string;
+  detail?: string;
+  selected: boolean;
+}
+
+/** One of a set of options. */
+const Choice = ({label, detail, selected, style, ...props}: ChoiceProps) => (
+  <Tappable
+    role="radio"
+    aria-checked={selected}
+    {...props}
+    style={[common.centre, styles.choice, selected && styles.selected, style]}>
+    <Text style={[type.strong, type.centred, selected && styles.selectedText]}>
+      {label}
+    </Text>
+    {detail !== undefined && (
+      <Text style={[type.caption, selected && styles.selectedText]}>
+        {detail}
+      </Text>
+    )}
+  </Tappable>
+);
+
+const styles = StyleSheet.create({
+  choice: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.raised,
+  },
+  selected: {backgroundColor: colors.accent},
+  selectedText: {color: colors.onBright},
+});
+
+export default Choice;

@@ -1,0 +1,31 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, Text, View} from 'react-native';
+import type {StyleProp, ViewStyle} from 'react-native';
+import {colors, common} from '../theme';
+
+interface GroupProps {
+  label: string;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+const Group = ({label, style, children}: GroupProps) => (
+  <View style={[common.stack, style]}>
+    <Text role="heading" style={styles.label}>
+      {label}
+    </Text>
+    {children}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  label: {
+    color: colors.textMuted,
+    fontSize: 13,
+    fontWeight: '600',
+    letterSpacing: 0.4,
+    textTransform: 'uppercase',
+  },
+});
+
+export default Group;

@@ -1,0 +1,17 @@
+import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
+import type {MaterialDesignIconsIconName} from '@react-native-vector-icons/material-design-icons/static';
+import {colors} from '../theme';
+
+export type IconName = MaterialDesignIconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: string;
+}
+
+const Icon = ({name, size = 24, color = colors.text}: IconProps) => (
+  <MaterialDesignIcons name={name} size={size} color={color} aria-hidden />
+);
+
+export default Icon;

@@ -1,0 +1,44 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStore} from 'zustand';
+import {useStores} from '../state/hooks';
+import {space} from '../theme';
+import Notice from './Notice';
+
+interface ScreenProps {
+  /** For a screen with no navigation bar above it. */
+  bare?: boolean;
+  children: ReactNode;
+}
+
+/** Keeps content clear of the system's bars, and at a readable width on a tablet. */
+const Screen = ({bare, children}: ScreenProps) => {
+  const {top, bottom} = useSafeAreaInsets();
+  const saved = useStore(useStores().storage, state => state.saved);
+  return (
+    <View
+      style={[
+        styles.screen,
+        {paddingBottom: bottom},
+        bare && {paddingTop: top},
+      ]}>
+      {!saved && (
+        <View style={styles.notice}>
+          <Notice
+            title="Not saved"
+            detail="The phone’s storage may be full. Tallyward keeps trying while it is open."
+          />
+        </View>
+      )}
+      {children}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, width: '100%', maxWidth: 640, alignSelf: 'center'},
+  notice: {padding: space.sm},
+});
+
+export default Screen;

@@ -1,0 +1,64 @@
+import {StyleSheet, Text, View} from 'react-native';
+import {TOUCH, colors, radius, space, type} from '../theme';
+import Icon from './Icon';
+import {fitText} from './textFit';
+import HoldArea from './touch/HoldArea';
+import type {Steppable} from './touch/HoldArea';
+
+interface StepperProps {
+  label: string;
+  value: number;
+  target: Steppable;
+  color?: string;
+  /** The parts' ids end in -minus, -value and -plus. */
+  testID: string;
+}
+
+const VALUE_WIDTH = 36;
+
+const Stepper = ({
+  label,
+  value,
+  target,
+  color = colors.text,
+  testID,
+}: StepperProps) => {
+  const button = (name: 'plus' | 'minus', direction: 1 | -1) => (
+    <HoldArea
+      testID={`${testID}-${name}`}
+      label={`${label}, ${name} 1`}
+      target={target}
+      direction={direction}
+      width={TOUCH}
+      height={TOUCH}
+      scrolls
+      style={styles.button}>
+      <Icon name={name} />
+    </HoldArea>
+  );
+  const fontSize = Math.max(
+    12,
+    fitText(String(value), VALUE_WIDTH - space.xs, 24),
+  );
+  return (
+    <View style={styles.stepper}>
+      {button('minus', -1)}
+      <Text
+        testID={`${testID}-value`}
+        aria-label={`${label}: ${value}`}
+        allowFontScaling={false}
+        style={[type.number, type.centred, styles.value, {color, fontSize}]}>
+        {value}
+      </Text>
+      {button('plus', 1)}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  stepper: {flexDirection: 'row', alignItems: 'center'},
+  button: {borderRadius: radius.control, backgroundColor: colors.raised},
+  value: {minWidth: VALUE_WIDTH},
+});
+
+export default Stepper;

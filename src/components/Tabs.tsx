@@ -1,0 +1,52 @@
+import {StyleSheet, Text, View} from 'react-native';
+import {colors, common, space, type} from '../theme';
+import Tappable from './Tappable';
+
+interface TabsProps<T extends string> {
+  labels: Record<T, string>;
+  selected: T;
+  onSelect: (tab: T) => void;
+  /** Each tab's id is this, a hyphen and its key. */
+  testID: string;
+}
+
+const Tabs = <T extends string>({
+  labels,
+  selected,
+  onSelect,
+  testID,
+}: TabsProps<T>) => (
+  <View role="tablist" style={styles.tabs}>
+    {(Object.keys(labels) as T[]).map(tab => (
+      <Tappable
+        key={tab}
+        role="tab"
+        aria-selected={tab === selected}
+        testID={`${testID}-${tab}`}
+        onPress={() => onSelect(tab)}
+        style={[
+          common.centre,
+          styles.tab,
+          tab === selected && styles.selected,
+        ]}>
+        <Text style={[type.strong, tab !== selected && styles.idle]}>
+          {labels[tab]}
+        </Text>
+      </Tappable>
+    ))}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  tabs: {flexDirection: 'row'},
+  tab: {
+    flexGrow: 1,
+    paddingHorizontal: space.lg,
+    borderBottomWidth: 2,
+    borderColor: colors.border,
+  },
+  selected: {borderColor: colors.accent},
+  idle: {color: colors.textMuted},
+});
+
+export default Tabs;

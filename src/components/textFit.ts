@@ -1,0 +1,21 @@
+/** Advance widths in the display font, in ems, rounded up by kind of character. */
+const WIDTHS: [RegExp, number][] = [
+  [/[\p{M}\u200D]/u, 0],
+  [/[ .,:'’·!Iijl]/, 0.26],
+  [/[MWmw©]/, 0.78],
+  [/[A-Z]/, 0.58],
+  [/[ -\u024F−]/, 0.51],
+  [/[\u0250-\u1FFF]/, 0.72],
+];
+const WIDE = 1.25;
+
+export const textWidth = (text: string): number =>
+  [...text].reduce(
+    (sum, character) =>
+      sum + (WIDTHS.find(([kind]) => kind.test(character))?.[1] ?? WIDE),
+    0,
+  );
+
+/** The largest font size, up to `most`, at which a line fits a width. It needs no layout pass. */
+export const fitText = (text: string, width: number, most: number): number =>
+  Math.min(most, width / textWidth(text));

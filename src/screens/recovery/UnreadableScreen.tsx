@@ -1,0 +1,25 @@
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import Screen from '../../components/Screen';
+import {useStores} from '../../state/hooks';
+
+const UnreadableScreen = () => {
+  const {load} = useStores();
+  return (
+    <Screen bare>
+      <EmptyState
+        icon="database-alert"
+        title="Couldn’t read your saved games"
+        detail="The phone’s storage did not answer. Nothing has been changed or deleted.">
+        <Button
+          testID="recover"
+          tone="primary"
+          label="Try again"
+          onPress={load}
+        />
+      </EmptyState>
+    </Screen>
+  );
+};
+
+export default UnreadableScreen;

@@ -1,0 +1,77 @@
+import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
+import Choice from '../../components/Choice';
+import Grid from '../../components/Grid';
+import Group from '../../components/Group';
+import NameField from '../../components/NameField';
+import {findLayout, layoutsFor} from '../../game/layouts';
+import {useStores} from '../../state/hooks';
+import {common} from '../../theme';
+import LayoutPicture from './LayoutPicture';
+
+/** Edits the remembered group itself, so that leaving the screen loses nothing. */
+const SeatOptions = () => {
+  const {group} = useStores();
+  const {playerCount, layout, profiles} = useStore(group);
+  const layouts = layoutsFor(playerCount);
+
+  // Artwork and partners belonged to whoever had the seat before.
+  const rename = (seat: number, name: string) =>
+    group.update({
+      profiles: profiles.map((profile, index) =>
+        index === seat ? {name, color: profile.color, partner: false} : profile,
+      ),
+    });
+
+  return (
+    <>
+      <Group label="Players">
+        <Grid columns={profiles.length}>
+          {profiles.map((_, seat) => (
+            <Choice
+              key={seat}
+              testID={`setup-players-${seat + 1}`}
+              label={String(seat + 1)}
+              aria-label={`${seat + 1} playing`}
+              selected={playerCount === seat + 1}
+              onPress={() => group.update({playerCount: seat + 1})}
+            />
+          ))}
+        </Grid>
+      </Group>
+      {layouts.length > 1 && (
+        <Group label="Table layout">
+          <View style={common.wrap}>
+            {layouts.map(option => (
+              <LayoutPicture
+                key={option.id}
+                layout={option}
+                profiles={profiles}
+                selected={option === findLayout(playerCount, layout)}
+                onPress={() => group.update({layout: option.id})}
+              />
+            ))}
+          </View>
+        </Group>
+      )}
+      <Group label="Names">
+        {profiles.slice(0, playerCount).map(({name, color}, seat) => (
+          <NameField
+            key={seat}
+            testID={`setup-name-${seat}`}
+            seat={seat}
+            initialName={name}
+            onChangeName={typed => rename(seat, typed)}
+            style={[styles.name, {borderLeftColor: color}]}
+          />
+        ))}
+      </Group>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  name: {borderLeftWidth: 12},
+});
+
+export default SeatOptions;

@@ -1,0 +1,101 @@
+import {useCallback, useEffect, useMemo, useState} from 'react';
+import {View} from 'react-native';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import {useStore} from 'zustand';
+import {arrangeSeats} from '../../components/seating';
+import type {Box} from '../../components/seating';
+import {findLayout} from '../../game/layouts';
+import type {RouteProps} from '../../navigation/routes';
+import {useBackAction} from '../../navigation/useBackAction';
+import {useSession, useStores} from '../../state/hooks';
+import {common} from '../../theme';
+import Board from './Board';
+import GameMenu from './GameMenu';
+import type {MenuDestination} from './GameMenu';
+import ResultView from './ResultView';
+import PlayerSheet from './sheet/PlayerSheet';
+
+/** The menu, or the seat whose sheet is open. */
+type Overlay = 'menu' | number;
+
+const useSafeArea = (): Box => {
+  const {width, height} = useSafeAreaFrame();
+  const {top, right, bottom, left} = useSafeAreaInsets();
+  return useMemo(
+    () => ({
+      left,
+      top,
+      width: width - left - right,
+      height: height - top - bottom,
+    }),
+    [width, height, top, right, bottom, left],
+  );
+};
+
+const useKeepAwake = (playing: boolean): void => {
+  const {device, settings} = useStores();
+  const awake = useStore(settings, state => state.keepAwake) && playing;
+  useEffect(() => {
+    if (awake) {
+      device.setKeepAwake(true);
+      return () => device.setKeepAwake(false);
+    }
+  }, [device, awake]);
+};
+
+const TableScreen = ({navigation}: RouteProps<'Table'>) => {
+  const {holds} = useStores();
+  const gameId = useSession(({game}) => game.id);
+  const finished = useSession(({game}) => game.status === 'finished');
+  const layout = useSession(({game}) =>
+    findLayout(game.players.length, game.layout),
+  );
+  const area = useSafeArea();
+  const seating = useMemo(() => arrangeSeats(layout, area), [layout, area]);
+  const [overlay, setOverlay] = useState<Overlay>();
+  const covered = finished || overlay !== undefined;
+
+  const openMenu = useCallback(() => setOverlay('menu'), []);
+  const close = () => setOverlay(undefined);
+  const go = (destination: MenuDestination) => {
+    close();
+    navigation.navigate(destination, undefined, {pop: true});
+  };
+
+  useKeepAwake(!finished);
+  useBackAction(!finished, covered ? close : openMenu);
+  useEffect(() => {
+    if (covered) {
+      holds.endAll();
+    }
+  }, [holds, covered]);
+
+  return (
+    <View style={common.fill}>
+      <View aria-hidden={covered} style={common.fill}>
+        <Board
+          key={gameId}
+          seating={seating}
+          onOpenSheet={setOverlay}
+          onOpenMenu={openMenu}
+        />
+      </View>
+      {overlay === 'menu' && <GameMenu onGo={go} onClose={close} />}
+      {typeof overlay === 'number' && (
+        <PlayerSheet
+          key={overlay}
+          seat={overlay}
+          place={seating.seats[overlay]}
+          area={area}
+          onClose={close}
+        />
+      )}
+      {finished && <ResultView onHome={() => go('Home')} />}
+    </View>
+  );
+};
+
+export default TableScreen;

@@ -1,0 +1,57 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {placeStyle, seenSize} from '../../../components/seating';
+import type {Place} from '../../../components/seating';
+import HoldArea from '../../../components/touch/HoldArea';
+import type {Player} from '../../../game/types';
+import {colors} from '../../../theme';
+import {useGaugeSteps} from '../useGaugeSteps';
+import OutVeil from './OutVeil';
+import PanelFace from './PanelFace';
+import SheetButton from './SheetButton';
+
+interface PanelProps {
+  player: Player;
+  place: Place;
+  onOpenSheet: (seat: number) => void;
+}
+
+const Panel = ({player, place, onOpenSheet}: PanelProps) => {
+  const {id, seat, name, color} = player;
+  const size = seenSize(place);
+  const target = useGaugeSteps({type: 'life', playerId: id});
+  const half = {target, width: size.width, height: size.height / 2};
+  return (
+    <View
+      testID={`panel-${seat}`}
+      style={[placeStyle(place), styles.panel, {backgroundColor: color}]}>
+      <OutVeil playerId={id} />
+      <HoldArea
+        {...half}
+        testID={`plus-${seat}`}
+        label={`${name}: gain 1 life`}
+        direction={1}
+      />
+      <HoldArea
+        {...half}
+        testID={`minus-${seat}`}
+        label={`${name}: lose 1 life`}
+        direction={-1}
+        style={styles.lower}
+      />
+      <PanelFace player={player} size={size} />
+      <SheetButton
+        player={player}
+        panel={size}
+        onPress={() => onOpenSheet(seat)}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  panel: {borderRadius: 16, overflow: 'hidden'},
+  lower: {backgroundColor: colors.shade},
+});
+
+export default memo(Panel);

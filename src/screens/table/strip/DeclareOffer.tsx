@@ -1,0 +1,49 @@
+import {StyleSheet, View} from 'react-native';
+import {useShallow} from 'zustand/react/shallow';
+import TouchButton from '../../../components/touch/TouchButton';
+import {offeredOutcome} from '../../../game/elimination';
+import {useSession, useStores} from '../../../state/hooks';
+import {TOUCH, colors, common, radius, space, type} from '../../../theme';
+import FittedText from '../FittedText';
+
+interface DeclareOfferProps {
+  room: number;
+}
+
+const DeclareOffer = ({room}: DeclareOfferProps) => {
+  const {games} = useStores();
+  const outcome = useSession(useShallow(offeredOutcome));
+  if (!outcome) {
+    return null;
+  }
+  const label = `Declare ${outcome.result}`;
+  return (
+    <TouchButton
+      testID="declare-result"
+      label={label}
+      width={Math.min(room, 180)}
+      height={TOUCH}
+      onPress={() => games.dispatch({kind: 'finish', outcome})}>
+      <View style={[common.centre, styles.pill]}>
+        <FittedText
+          style={[type.centred, styles.label, room > 140 && styles.large]}>
+          {label}
+        </FittedText>
+      </View>
+    </TouchButton>
+  );
+};
+
+const styles = StyleSheet.create({
+  pill: {
+    flex: 1,
+    alignSelf: 'stretch',
+    margin: space.xs,
+    borderRadius: radius.card,
+    backgroundColor: colors.accent,
+  },
+  label: {color: colors.onBright, fontSize: 14},
+  large: {fontSize: 18},
+});
+
+export default DeclareOffer;

@@ -1,0 +1,79 @@
+import {v4 as uuid} from 'uuid';
+import {createStore} from 'zustand';
+import type {StoreApi} from 'zustand';
+import {offeredOutcome} from '../game/elimination';
+import {play} from '../game/play';
+import type {Move} from '../game/play';
+import {createGame} from '../game/setup';
+import {openSession} from '../game/table';
+import type {Game, Session, Setup} from '../game/types';
+import {gameKey} from '../services/gameArchive';
+import type {GameArchive} from '../services/gameArchive';
+import type {RecordProblem} from '../services/storage/records';
+import type {Device} from '../types/device';
+
+export interface GameState {
+  /** The game being played, or the one that has just ended. */
+  session?: Session;
+  /** Why the game that was being played could not be opened. */
+  problem?: RecordProblem;
+}
+
+export interface GameStore extends StoreApi<GameState> {
+  load(): Promise<void>;
+  /** Plays and saves a move. Says whether it changed anything. */
+  dispatch(move: Move): boolean;
+  /** A game still being played is finished as it stands, or discarded. */
+  start(setup: Setup, current?: 'finish' | 'discard'): void;
+}
+
+export const activeGame = ({session}: GameState): Game | undefined =>
+  session?.game.status === 'active' ? session.game : undefined;
+
+export const createGameStore = (
+  archive: GameArchive,
+  randomBytes: Device['randomBytes'],
+): GameStore => {
+  const store = createStore<GameState>(() => ({}));
+
+  const dispatch = (move: Move): boolean => {
+    const {session: was} = store.getState();
+    const session =
+      was && play(was, move, {wall: Date.now(), monotonic: performance.now()});
+    if (!session || session === was) {
+      return false;
+    }
+    archive.save(session.game, was.game);
+    store.setState({session});
+    return true;
+  };
+
+  return {
+    ...store,
+    dispatch,
+    async load() {
+      const {value, problem} = await archive.loadActive();
+      store.setState({session: value && openSession(value), problem});
+    },
+    start(setup, current = 'finish') {
+      const {session} = store.getState();
+      if (session?.game.status === 'active') {
+        // Finished first either way, so a removal that fails leaves a past game, not a second active one.
+        dispatch({
+          kind: 'finish',
+          outcome: offeredOutcome(session) ?? {result: 'none'},
+        });
+        if (current === 'discard') {
+          archive.remove(gameKey(session.game)).catch(() => {});
+        }
+      }
+      const game = createGame(
+        setup,
+        uuid({random: randomBytes(16)}),
+        Date.now(),
+      );
+      archive.save(game);
+      store.setState({session: openSession(game), problem: undefined});
+    },
+  };
+};

@@ -1,0 +1,108 @@
+import {createStore} from 'zustand';
+import type {StoreApi} from 'zustand';
+import {createGameArchive} from '../services/gameArchive';
+import type {GameArchive} from '../services/gameArchive';
+import {createHolds} from '../services/holds';
+import type {Holds} from '../services/holds';
+import {
+  DEFAULT_GROUP,
+  DEFAULT_SETTINGS,
+  GroupSchema,
+  SettingsSchema,
+  groupAfter,
+} from '../services/preferences';
+import type {Group, Settings} from '../services/preferences';
+import type {RecordProblem} from '../services/storage/records';
+import {createSaver} from '../services/storage/saver';
+import {createSlot} from '../services/storage/slot';
+import type {Device} from '../types/device';
+import {createGameStore} from './gameStore';
+import type {GameStore} from './gameStore';
+import {createSavedStore} from './savedStore';
+import type {SavedStore} from './savedStore';
+
+interface StorageState {
+  phase: 'loading' | 'ready' | 'unreadable';
+  saved: boolean;
+  preferencesProblem?: RecordProblem;
+}
+
+export interface Stores {
+  device: Device;
+  archive: GameArchive;
+  holds: Holds;
+  storage: StoreApi<StorageState>;
+  games: GameStore;
+  settings: SavedStore<Settings>;
+  group: SavedStore<Group>;
+  load(): Promise<void>;
+  /** The app is leaving the screen, and may not be given time again. */
+  suspend(): Promise<void>;
+  /** A haptic tick, if they are on. */
+  tick(): void;
+}
+
+export const createStores = (device: Device): Stores => {
+  const storage = createStore<StorageState>(() => ({
+    phase: 'loading',
+    saved: true,
+  }));
+  const saver = createSaver(device.gameStorage, saved =>
+    storage.setState({saved}),
+  );
+  const archive = createGameArchive(saver);
+  const holds = createHolds();
+  const games = createGameStore(archive, device.randomBytes);
+  const settings = createSavedStore(
+    createSlot(saver, 'settings', SettingsSchema),
+    DEFAULT_SETTINGS,
+  );
+  const group = createSavedStore(
+    createSlot(saver, 'group', GroupSchema),
+    DEFAULT_GROUP,
+  );
+
+  games.subscribe(({session}, was) => {
+    if (
+      session &&
+      session.game.players !== was.session?.game.players &&
+      storage.getState().phase === 'ready'
+    ) {
+      group.update(groupAfter(group.getState(), session.game));
+    }
+  });
+
+  return {
+    device,
+    archive,
+    holds,
+    storage,
+    games,
+    settings,
+    group,
+    async load() {
+      try {
+        const [settingsProblem, groupProblem] = await Promise.all([
+          settings.load(),
+          group.load(),
+          games.load(),
+        ]);
+        storage.setState({
+          phase: 'ready',
+          preferencesProblem: settingsProblem ?? groupProblem,
+        });
+      } catch {
+        storage.setState({phase: 'unreadable'});
+      }
+    },
+    suspend() {
+      holds.endAll();
+      return saver.flush();
+    },
+    tick() {
+      if (settings.getState().haptics) {
+        device.hapticTick();
+      }
+    },
+  };
+};

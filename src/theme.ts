@@ -1,0 +1,91 @@
+import {StyleSheet} from 'react-native';
+
+export const colors = {
+  table: '#000000',
+  ground: '#121212',
+  surface: '#1E1E1E',
+  raised: '#2A2A2A',
+  border: '#333333',
+  text: '#F5F5F5',
+  textMuted: '#BBBBBB',
+  placeholder: '#9A9A9A',
+  /** On a player's colour or artwork. */
+  onPlayer: '#FFFFFF',
+  /** On the accent, green, amber and red. */
+  onBright: '#0A0A0A',
+  accent: '#2196F3',
+  accentWash: '#10283B',
+  green: '#4CAF50',
+  amber: '#FFC94D',
+  red: '#F44336',
+  redText: '#FF9A91',
+  redWash: '#4A1A17',
+  scrim: 'rgba(0, 0, 0, 0.72)',
+  shade: 'rgba(0, 0, 0, 0.16)',
+  inset: 'rgba(0, 0, 0, 0.5)',
+  flash: 'rgba(255, 255, 255, 0.2)',
+  eliminated: 'rgba(44, 44, 44, 0.92)',
+} as const;
+
+export const space = {
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 20,
+  xxl: 24,
+  huge: 32,
+} as const;
+export const radius = {control: 8, card: 12, sheet: 20, round: 999} as const;
+
+/** The least width and height of anything that can be pressed. */
+export const TOUCH = 44;
+
+export const fonts = {
+  display: 'BarlowSemiCondensed-SemiBold',
+  figures: 'TallywardFigures',
+} as const;
+
+export const type = StyleSheet.create({
+  caption: {color: colors.textMuted, fontSize: 14},
+  body: {color: colors.text, fontSize: 16},
+  prose: {color: colors.text, fontSize: 16, lineHeight: 24},
+  strong: {color: colors.text, fontSize: 16, fontWeight: '600'},
+  title: {color: colors.text, fontSize: 20, fontWeight: '700'},
+  display: {color: colors.text, fontSize: 36, fontFamily: fonts.display},
+  number: {
+    color: colors.text,
+    fontSize: 24,
+    fontFamily: fonts.display,
+    fontVariant: ['tabular-nums'],
+  },
+  error: {color: colors.redText, fontSize: 14},
+  centred: {textAlign: 'center'},
+});
+
+export const common = StyleSheet.create({
+  fill: {flex: 1},
+  shrink: {flexShrink: 1},
+  row: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
+  wrap: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
+  stack: {gap: space.sm},
+  tight: {gap: space.xs},
+  centre: {alignItems: 'center', justifyContent: 'center'},
+  card: {
+    backgroundColor: colors.surface,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
+  padded: {padding: space.lg, gap: space.md},
+  pressed: {opacity: 0.6},
+  disabled: {opacity: 0.4},
+  /** Covers its parent and lets every touch through. */
+  overlay: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    pointerEvents: 'none',
+  },
+});
