@@ -9,6 +9,14 @@ export default defineConfig({
   forbidOnly: !!process.env.CI,
   reporter: 'list',
   timeout: 90_000,
-  use: {...PHONE_SCREEN, launchOptions: launchOptions(), baseURL: `http://127.0.0.1:${port}`, actionTimeout: 10_000},
-  webServer: {command: `vite preview --port ${port} --strictPort`, url: `http://127.0.0.1:${port}`},
+  use: {
+    ...PHONE_SCREEN,
+    launchOptions: launchOptions(),
+    baseURL: `http://127.0.0.1:${port}`,
+    actionTimeout: 10_000,
+  },
+  webServer: {
+    command: `vite preview --port ${port} --strictPort --bypass-lock`,
+    url: `http://127.0.0.1:${port}`,
+  },
 });

@@ -3,6 +3,12 @@
   src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
 }
 
+/* For scripts that Barlow lacks. Phones fall back to their own sans serif. */
+@font-face {
+  font-family: BarlowSemiCondensed-SemiBold;
+  src: local('Roboto Medium'), local('Arial'), local('DejaVu Sans');
+}
+
 @font-face {
   font-family: BarlowSemiCondensed-SemiBold;
   src: url('../assets/fonts/BarlowSemiCondensed-SemiBold.ttf');
@@ -26,6 +32,16 @@ body {
   display: flex;
   height: 100%;
   overflow: hidden;
+}
+
+/* Chromium will not scroll a sideways view by touch while its other axis is hidden. */
+[data-testid='sheet-body'] {
+  overflow-x: auto !important;
+}
+
+/* react-native-web ignores thumbColor on a switch that is on. */
+[role='switch'] div:has(+ input) {
+  background: #f5f5f5 !important;
 }
 
 /* A phone-sized frame on a desktop. */

@@ -17,10 +17,14 @@ test('check 2: three taps are one +3 event', async ({phone}) => {
   await expectLives(phone, 43, 40, 40, 40);
   await expect(phone.find('delta-0')).toHaveCount(0);
   await phone.tap('table-menu', 'menu-history');
-  await expect(phone.find('history-event')).toHaveText([/Player 1.*Life \+3.*40 → 43/]);
+  await expect(phone.find('history-event')).toHaveText([
+    /Player 1.*Life \+3.*40 → 43/,
+  ]);
 });
 
-test('check 3: 21 commander damage eliminates and costs 21 life', async ({phone}) => {
+test('check 3: 21 commander damage eliminates and costs 21 life', async ({
+  phone,
+}) => {
   await phone.startGame();
   await phone.tap('open-sheet-1');
   await phone.tapTimes('damage-2-0-plus', 21);
@@ -40,22 +44,43 @@ test('check 4: ten poison eliminates and nine does not', async ({phone}) => {
   await expect(phone.find('out-1')).toHaveCount(0);
 });
 
-test('check 5: Undo takes back commander damage and its life', async ({phone}) => {
+test('check 5: Undo takes back commander damage and its life', async ({
+  phone,
+}) => {
   await phone.startGame();
   await phone.tap('open-sheet-1', 'damage-2-0-enter', 'amount-7');
   await expect(phone.find('taken-1-2-0')).toHaveText('7');
   await phone.tap('table-menu', 'menu-history', 'history-undo');
-  await expect(phone.text('Commander damage +7')).toHaveCSS('text-decoration-line', 'line-through');
+  await expect(phone.text('Commander damage +7')).toHaveCSS(
+    'text-decoration-line',
+    'line-through',
+  );
   await phone.back();
   await expectLives(phone, 40, 40, 40, 40);
   await expect(phone.find('taken-1-2-0')).toHaveCount(0);
 });
 
-test('check 11: every value survives a restart, and Undo still works', async ({phone}) => {
+test('check 11: every value survives a restart, and Undo still works', async ({
+  phone,
+}) => {
   await phone.startGame({names: ['Zoë']});
-  await phone.tap('open-sheet-1', 'sheet-tab-player', 'partner-switch', 'cant-lose-switch', 'colour-9', 'sheet-close');
+  await phone.tap(
+    'open-sheet-1',
+    'sheet-tab-player',
+    'partner-switch',
+    'cant-lose-switch',
+    'colour-9',
+    'sheet-close',
+  );
   await phone.tap('open-sheet-2', 'sheet-tab-player', 'concede', 'sheet-close');
-  await phone.tap('open-sheet-0', 'poison-plus', 'experience-plus', 'storm-plus', 'damage-1-1-enter', 'amount-9');
+  await phone.tap(
+    'open-sheet-0',
+    'poison-plus',
+    'experience-plus',
+    'storm-plus',
+    'damage-1-1-enter',
+    'amount-9',
+  );
   await expect(phone.find('delta-0')).toHaveCount(0);
   const panels = phone.page.getByTestId(/^panel-/);
   const before = await panels.allTextContents();
@@ -63,13 +88,18 @@ test('check 11: every value survives a restart, and Undo still works', async ({p
   await expect(phone.find('home-resume')).toContainText(/Commander.*Zoë31/);
   await phone.tap('home-resume');
   await expect(panels).toHaveText(before);
-  await expect(phone.find('panel-1')).toHaveCSS('background-color', 'rgb(37, 39, 107)');
+  await expect(phone.find('panel-1')).toHaveCSS(
+    'background-color',
+    'rgb(37, 39, 107)',
+  );
   await expectLives(phone, 31, 40, 40, 40);
   await phone.tap('table-undo');
   await expectLives(phone, 40, 40, 40, 40);
 });
 
-test('a whole game, with a restart in the middle, ends in a declared winner', async ({phone}) => {
+test('a whole game, with a restart in the middle, ends in a declared winner', async ({
+  phone,
+}) => {
   await phone.startGame();
   await phone.tap('open-sheet-1', 'damage-0-0-enter', 'amount-21');
   await phone.relaunch();
@@ -87,7 +117,9 @@ test('a whole game, with a restart in the middle, ends in a declared winner', as
   await expect(phone.find('home-resume')).toHaveCount(0);
 });
 
-test('setup refuses a starting life out of range, and remembers the group', async ({phone}) => {
+test('setup refuses a starting life out of range, and remembers the group', async ({
+  phone,
+}) => {
   await phone.tap('home-new-game');
   await phone.find('setup-life').fill('1000');
   await phone.find('setup-name-1').fill('  Émile ');
@@ -118,16 +150,32 @@ test('the back button never leaves the Table', async ({phone}) => {
 test('History filters by player', async ({phone}) => {
   await phone.startGame();
   await phone.tap('minus-0', 'plus-1', 'table-menu', 'menu-history');
-  await expect(phone.find('history-event')).toHaveText([/Player 2/, /Player 1/]);
+  await expect(phone.find('history-event')).toHaveText([
+    /Player 2/,
+    /Player 1/,
+  ]);
   await phone.tap('history-filter-0');
   await expect(phone.find('history-event')).toHaveText([/40 → 39/]);
 });
 
 test.describe('on a desktop', () => {
-  test.use({viewport: {width: 1280, height: 900}, isMobile: false, hasTouch: false});
+  test.use({
+    viewport: {width: 1280, height: 900},
+    isMobile: false,
+    hasTouch: false,
+  });
 
-  test('the app plays by mouse and keyboard in a phone-sized frame', async ({phone}) => {
-    for (const id of ['home-new-game', 'setup-start', 'minus-0', 'open-sheet-1', 'action-lose', 'amount-5']) {
+  test('the app plays by mouse and keyboard in a phone-sized frame', async ({
+    phone,
+  }) => {
+    for (const id of [
+      'home-new-game',
+      'setup-start',
+      'minus-0',
+      'open-sheet-1',
+      'action-lose',
+      'amount-5',
+    ]) {
       await phone.find(id).click();
     }
     await phone.find('plus-2').press('Enter');

@@ -1,7 +1,12 @@
 import {layoutsFor} from '../src/game/layouts';
+import {crowdedGame, storedGames} from '../test/support/sampleGames';
 import {expect, expectLives, test} from './support/test';
 
-const SIZES = [[320, 568], [390, 844], [820, 1180]];
+const SIZES = [
+  [320, 568],
+  [390, 844],
+  [820, 1180],
+];
 
 const turnOf = locator =>
   locator.evaluate(element => {
@@ -9,30 +14,95 @@ const turnOf = locator =>
     for (let node = element; node; node = node.parentElement) {
       matrix = matrix.multiply(new DOMMatrix(getComputedStyle(node).transform));
     }
-    return (Math.round((Math.atan2(matrix.b, matrix.a) * 180) / Math.PI) + 360) % 360;
+    return (
+      (Math.round((Math.atan2(matrix.b, matrix.a) * 180) / Math.PI) + 360) % 360
+    );
   });
 
 const undersizedControls = phone =>
-  phone.find(phone.page.locator('button, [role=tab], [role=radio], div[role=switch]')).evaluateAll(controls =>
-    controls
-      .filter(control => {
-        const {width, height} = control.getBoundingClientRect();
-        return Math.min(width, height) + 0.01 < (/^(plus|minus)-/.test(control.dataset.testid) ? 64 : 44);
-      })
-      .map(control => control.dataset.testid),
+  phone
+    .find(
+      phone.page.locator('button, [role=tab], [role=radio], div[role=switch]'),
+    )
+    .evaluateAll(controls =>
+      controls
+        .filter(control => {
+          const {width, height} = control.getBoundingClientRect();
+          return (
+            Math.min(width, height) + 0.01 <
+            (/^(plus|minus)-/.test(control.dataset.testid) ? 64 : 44)
+          );
+        })
+        .map(control => control.dataset.testid),
+    );
+
+/** The parts of panels that overlap each other or leave their panel. */
+const collisions = phone =>
+  phone.page.getByTestId(/^panel-/).evaluateAll(panels =>
+    panels.flatMap(panel => {
+      const shared = (a, b) => [
+        Math.min(a.right, b.right) - Math.max(a.left, b.left),
+        Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top),
+      ];
+      const parts = [...panel.querySelectorAll('[data-testid]')]
+        .map(part => ({
+          id: part.dataset.testid,
+          box: part.getBoundingClientRect(),
+        }))
+        .filter(({id}) => !/^(plus|minus)-/.test(id));
+      return parts.flatMap(({id, box}, index) => {
+        const [across, down] = shared(box, panel.getBoundingClientRect());
+        return [
+          ...(across + down < box.width + box.height - 1
+            ? [`${id} is clipped`]
+            : []),
+          ...parts
+            .slice(index + 1)
+            .filter(other => Math.min(...shared(box, other.box)) > 1)
+            .map(other => `${id} meets ${other.id}`),
+        ];
+      });
+    }),
   );
 
 for (const [width, height] of SIZES) {
   test.describe(`at ${width}×${height}`, () => {
     test.use({viewport: {width, height}});
 
+    test('nothing overlaps on the fullest panels of any layout', async ({
+      phone,
+    }) => {
+      for (let players = 1; players <= 6; players++) {
+        for (const {id} of layoutsFor(players)) {
+          await phone.seed(await storedGames([crowdedGame(players, id)]));
+          await phone.tap('home-resume', 'minus-0');
+          await expect(phone.find('life-0')).toHaveText('9999+');
+          await expect(phone.page.getByTestId(/^taken-/)).toHaveCount(
+            2 * players ** 2,
+          );
+          expect(await collisions(phone)).toEqual([]);
+          await phone.page.reload();
+        }
+      }
+    });
+
     test('every layout has large halves and controls', async ({phone}) => {
       await phone.startGame({players: 1});
       expect(await undersizedControls(phone)).toEqual([]);
       for (let players = 2; players <= 6; players++) {
         for (const {id} of layoutsFor(players)) {
-          await phone.tap('table-menu', 'menu-home', 'home-new-game', `setup-players-${players}`);
-          await phone.tap(`setup-layout-${id}`, 'setup-start', 'confirm-discard', 'open-sheet-0');
+          await phone.tap(
+            'table-menu',
+            'menu-home',
+            'home-new-game',
+            `setup-players-${players}`,
+          );
+          await phone.tap(
+            `setup-layout-${id}`,
+            'setup-start',
+            'confirm-discard',
+            'open-sheet-0',
+          );
           await expect(phone.page.getByTestId(/^panel-/)).toHaveCount(players);
           expect(await undersizedControls(phone)).toEqual([]);
           await phone.tap('sheet-tab-player');
@@ -44,7 +114,9 @@ for (const [width, height] of SIZES) {
   });
 }
 
-test('check 7: six panels face their seats, and so do their sheets', async ({phone}) => {
+test('check 7: six panels face their seats, and so do their sheets', async ({
+  phone,
+}) => {
   await phone.startGame({players: 6, layout: 'around'});
   expect(await undersizedControls(phone)).toEqual([]);
   for (const [seat, turn] of [0, 90, 90, 180, 270, 270].entries()) {
@@ -73,7 +145,9 @@ test('a name is typed upright', async ({phone}) => {
 test.describe('six players on the smallest phone', () => {
   test.use({viewport: {width: 320, height: 568}});
 
-  test('a tap just inside any edge of a button acts and changes no life', async ({phone}) => {
+  test('a tap just inside any edge of a button acts and changes no life', async ({
+    phone,
+  }) => {
     await phone.startGame({players: 6});
     const edges = async id => {
       const {x, y, width, height} = await phone.box(id);
@@ -84,7 +158,10 @@ test.describe('six players on the smallest phone', () => {
         {x: x + width / 2, y: y + height - 1},
       ];
     };
-    const closers = [0, 1, 2, 3, 4, 5].map(seat => [`open-sheet-${seat}`, 'sheet-close']);
+    const closers = [0, 1, 2, 3, 4, 5].map(seat => [
+      `open-sheet-${seat}`,
+      'sheet-close',
+    ]);
     for (const [opener, closer] of [...closers, ['table-menu', 'confirm-no']]) {
       for (const point of await edges(opener)) {
         await phone.tapAt(point);

@@ -1,11 +1,18 @@
 import {expect, expectLives, freezeTime, test} from './support/test';
 
-const fingersOn = (phone, ...ids) => Promise.all(ids.map((id, finger) => phone.centre(id, finger)));
+const fingersOn = (phone, ...ids) =>
+  Promise.all(ids.map((id, finger) => phone.centre(id, finger)));
 
 test.beforeEach(({phone}) => phone.startGame({layout: 'around'}));
 
 test('every finger counts when four players tap at once', async ({phone}) => {
-  const fingers = await fingersOn(phone, 'plus-0', 'minus-1', 'plus-2', 'minus-3');
+  const fingers = await fingersOn(
+    phone,
+    'plus-0',
+    'minus-1',
+    'plus-2',
+    'minus-3',
+  );
   await freezeTime(phone);
   for (let round = 0; round < 10; round++) {
     await phone.touch('touchStart', ...fingers);
@@ -27,7 +34,9 @@ test('two fingers drumming on one half both count', async ({phone}) => {
   await expectLives(phone, 37, 40, 40, 40);
 });
 
-test('one player holds minus for a second while another taps plus three times', async ({phone}) => {
+test('one player holds minus for a second while another taps plus three times', async ({
+  phone,
+}) => {
   const [holder, tapper] = await fingersOn(phone, 'minus-0', 'plus-1');
   await freezeTime(phone);
   await phone.touch('touchStart', holder);
@@ -44,7 +53,9 @@ test('one player holds minus for a second while another taps plus three times', 
   await expect(phone.find('history-event')).toHaveText([/40 → 34/, /40 → 43/]);
 });
 
-test('a hold survives drift, and ends when the finger slides off', async ({phone}) => {
+test('a hold survives drift, and ends when the finger slides off', async ({
+  phone,
+}) => {
   const [finger, otherHalf] = await fingersOn(phone, 'minus-1', 'plus-1');
   const moveTo = async point => {
     await phone.touch('touchMove', {...point, id: 0});
@@ -61,7 +72,9 @@ test('a hold survives drift, and ends when the finger slides off', async ({phone
   await expectLives(phone, 40, 24, 40, 40);
 });
 
-test('a button works under another finger, and its overlay ends the hold', async ({phone}) => {
+test('a button works under another finger, and its overlay ends the hold', async ({
+  phone,
+}) => {
   const [holder, opener] = await fingersOn(phone, 'minus-0', 'open-sheet-2');
   await freezeTime(phone);
   await phone.touch('touchStart', holder);
@@ -72,7 +85,9 @@ test('a button works under another finger, and its overlay ends the hold', async
   await expectLives(phone, 39, 40, 40, 40);
 });
 
-test('a touch that the system takes is taken back, unless it had become a hold', async ({phone}) => {
+test('a touch that the system takes is taken back, unless it had become a hold', async ({
+  phone,
+}) => {
   const [finger] = await fingersOn(phone, 'minus-0');
   await freezeTime(phone);
   await phone.touch('touchStart', finger);
@@ -97,10 +112,17 @@ test('a stepper repeats when held', async ({phone}) => {
   await expectLives(phone, 40, 34, 40, 40);
 });
 
-test('scrolling a turned sheet from a stepper changes nothing', async ({phone}) => {
+test('scrolling a turned sheet from a stepper changes nothing', async ({
+  phone,
+}) => {
   await phone.page.setViewportSize({width: 320, height: 568});
   for (const seat of [0, 2, 3]) {
-    await phone.tap(`open-sheet-${seat}`, 'sheet-tab-player', 'partner-switch', 'sheet-close');
+    await phone.tap(
+      `open-sheet-${seat}`,
+      'sheet-tab-player',
+      'partner-switch',
+      'sheet-close',
+    );
   }
   await phone.tap('open-sheet-1');
   await expect(phone.find('own-commander')).not.toBeInViewport();

@@ -13,7 +13,11 @@ const HIT_OF_7 = ['open-sheet-0', 'damage-1-0-enter', 'amount-7'];
 test('any commander hit from 1 to 21 takes 3 touches', async ({phone}) => {
   await phone.startGame();
   for (let amount = 1; amount <= 21; amount++) {
-    expect(await touchesFor(phone, () => phone.tap('open-sheet-0', 'damage-1-0-enter', `amount-${amount}`))).toBe(3);
+    expect(
+      await touchesFor(phone, () =>
+        phone.tap('open-sheet-0', 'damage-1-0-enter', `amount-${amount}`),
+      ),
+    ).toBe(3);
     await expect(phone.find('taken-0-1-0')).toHaveText(String(amount));
     await expectLives(phone, 40 - amount, 40, 40, 40);
     await phone.tap('table-undo');
@@ -23,21 +27,36 @@ test('any commander hit from 1 to 21 takes 3 touches', async ({phone}) => {
 test('the same hit again takes 2', async ({phone}) => {
   await phone.startGame();
   await phone.tap(...HIT_OF_7);
-  expect(await touchesFor(phone, () => phone.tap('open-sheet-0', 'damage-1-0-again'))).toBe(2);
+  expect(
+    await touchesFor(phone, () =>
+      phone.tap('open-sheet-0', 'damage-1-0-again'),
+    ),
+  ).toBe(2);
   await expect(phone.find('taken-0-1-0')).toHaveText('14');
   await expectLives(phone, 26, 40, 40, 40);
 });
 
 test('losing 12 life takes 3', async ({phone}) => {
   await phone.startGame();
-  expect(await touchesFor(phone, () => phone.tap('open-sheet-2', 'action-lose', 'amount-12'))).toBe(3);
+  expect(
+    await touchesFor(phone, () =>
+      phone.tap('open-sheet-2', 'action-lose', 'amount-12'),
+    ),
+  ).toBe(3);
   await expectLives(phone, 40, 40, 28, 40);
 });
 
-for (const lives of [[49, 37, 37, 37], [55, 37, 37, 37, 37, 37]]) {
+for (const lives of [
+  [49, 37, 37, 37],
+  [55, 37, 37, 37, 37, 37],
+]) {
   test(`draining 3 among ${lives.length} players takes 3`, async ({phone}) => {
     await phone.startGame({players: lives.length});
-    expect(await touchesFor(phone, () => phone.tap('open-sheet-0', 'action-drain', 'amount-3'))).toBe(3);
+    expect(
+      await touchesFor(phone, () =>
+        phone.tap('open-sheet-0', 'action-drain', 'amount-3'),
+      ),
+    ).toBe(3);
     await expectLives(phone, ...lives);
   });
 }
@@ -56,7 +75,9 @@ test('Undo and Redo take 1 each, and say what they did', async ({phone}) => {
   await phone.startGame();
   await phone.tap(...HIT_OF_7);
   expect(await touchesFor(phone, () => phone.tap('table-undo'))).toBe(1);
-  await expect(phone.find('table-message')).toHaveText(/Undid commander damage \+7.*Player 1/);
+  await expect(phone.find('table-message')).toHaveText(
+    /Undid commander damage \+7.*Player 1/,
+  );
   await expectLives(phone, 40, 40, 40, 40);
   expect(await touchesFor(phone, () => phone.tap('table-redo'))).toBe(1);
   await expect(phone.find('table-message')).toContainText('Redid');

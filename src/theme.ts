@@ -11,6 +11,8 @@ export const colors = {
   placeholder: '#9A9A9A',
   /** On a player's colour or artwork. */
   onPlayer: '#FFFFFF',
+  gain: '#CDF7D0',
+  loss: '#FFE0DC',
   /** On the accent, green, amber and red. */
   onBright: '#0A0A0A',
   accent: '#2196F3',
@@ -24,7 +26,7 @@ export const colors = {
   shade: 'rgba(0, 0, 0, 0.16)',
   inset: 'rgba(0, 0, 0, 0.5)',
   flash: 'rgba(255, 255, 255, 0.2)',
-  eliminated: 'rgba(44, 44, 44, 0.92)',
+  eliminated: 'rgba(44, 44, 44, 0.95)',
 } as const;
 
 export const space = {

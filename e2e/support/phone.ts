@@ -32,7 +32,9 @@ export class Phone {
   }
 
   find(target: Target): Locator {
-    return (typeof target === 'string' ? this.page.getByTestId(target) : target).filter({visible: true});
+    return (
+      typeof target === 'string' ? this.page.getByTestId(target) : target
+    ).filter({visible: true});
   }
 
   text(text: string | RegExp): Locator {
@@ -52,7 +54,10 @@ export class Phone {
   }
 
   /** A start or move lists every finger that is down; an end lists those that lift, or none for all. */
-  async touch(type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel', ...touchPoints: Point[]): Promise<void> {
+  async touch(
+    type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel',
+    ...touchPoints: Point[]
+  ): Promise<void> {
     await this.cdp.send('Input.dispatchTouchEvent', {type, touchPoints});
   }
 
@@ -79,12 +84,21 @@ export class Phone {
     const {x, y} = await this.centre(target);
     await this.touch('touchStart', {x, y});
     for (let step = 1; step <= 6; step++) {
-      await this.touch('touchMove', {x: x + (across * step) / 6, y: y + (down * step) / 6});
+      await this.touch('touchMove', {
+        x: x + (across * step) / 6,
+        y: y + (down * step) / 6,
+      });
     }
     await this.touch('touchEnd');
   }
 
-  async startGame({players = 4, format, life, layout, names = []}: GameOptions = {}): Promise<void> {
+  async startGame({
+    players = 4,
+    format,
+    life,
+    layout,
+    names = [],
+  }: GameOptions = {}): Promise<void> {
     await this.tap('home-new-game', `setup-players-${players}`);
     if (format) {
       await this.tap(`setup-format-${format}`);
@@ -104,7 +118,36 @@ export class Phone {
 
   /** Enters an amount on the keypad of the open amount pad. */
   async keyIn(amount: number): Promise<void> {
-    await this.tap('amount-other', ...[...String(amount)].map(digit => `key-${digit}`), 'key-ok');
+    await this.tap(
+      'amount-other',
+      ...[...String(amount)].map(digit => `key-${digit}`),
+      'key-ok',
+    );
+  }
+
+  /** Puts records in the game database, and relaunches. */
+  async seed(records: Record<string, string>): Promise<void> {
+    await this.find('home-new-game').waitFor();
+    await this.page.evaluate(
+      entries =>
+        new Promise(resolve => {
+          const opening = indexedDB.open('tallyward-games');
+          opening.addEventListener('success', () => {
+            const transaction = opening.result.transaction(
+              'entries',
+              'readwrite',
+            );
+            entries.forEach(([key, value]) =>
+              transaction.objectStore('entries').put(value, key),
+            );
+            transaction.addEventListener('complete', () =>
+              resolve(opening.result.close()),
+            );
+          });
+        }),
+      Object.entries(records),
+    );
+    await this.page.reload();
   }
 
   async relaunch(): Promise<void> {

@@ -14,7 +14,9 @@ export const test = base.extend({
 });
 
 export const expectLives = (phone, ...lives) =>
-  expect(phone.find(phone.page.getByTestId(/^life-\d$/))).toHaveText(lives.map(String));
+  expect(phone.find(phone.page.getByTestId(/^life-\d$/))).toHaveText(
+    lives.map(String),
+  );
 
 /** Stops the page's clock, so that holds and merge windows move only when the test says. */
 export const freezeTime = async ({page}) => {

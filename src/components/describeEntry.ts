@@ -25,7 +25,8 @@ const phrases = (
         partner || entry.commanderIndex ? entry.commanderIndex + 1 : 0;
       return [
         `Commander damage ${change(entry)}`,
-        `${arrow(entry)} from ${commanderName(name, pips)}, life ${signed(entry.before - entry.after)}`,
+        `${arrow(entry)} from ${commanderName(name, pips)}`,
+        `Life ${signed(entry.before - entry.after)}`,
       ];
     }
     case 'eachOpponent':

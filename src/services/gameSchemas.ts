@@ -22,7 +22,7 @@ export const ProfileSchema = v.object({
   artist: v.optional(text),
 });
 
-export const HeaderSchema = v.object({
+const HeaderFields = v.object({
   id: text,
   format: v.picklist(FORMATS),
   startingLife: count,
@@ -41,6 +41,14 @@ export const HeaderSchema = v.object({
   // Far more than any game reaches; it keeps a damaged count from exhausting memory.
   pageCount: v.pipe(count, v.maxValue(100_000)),
 });
+
+export const HeaderSchema = v.pipe(
+  HeaderFields,
+  v.check(
+    ({winnerPlayerId, players}) =>
+      !winnerPlayerId || players.some(({id}) => id === winnerPlayerId),
+  ),
+);
 
 const stamp = {
   id: v.pipe(text, v.digits()),

@@ -42,7 +42,7 @@ const Flash = ({ref}: {ref: Ref<SetLit>}) => {
 
 /**
  * A target that hears each finger on it, whatever other fingers do. React Native's own touches
- * have one responder for the whole app, so this listens through a pan that never activates.
+ * have one responder for the whole app, so this listens through gesture-handler.
  */
 const FingerArea = ({
   label,
@@ -66,15 +66,7 @@ const FingerArea = ({
   }, [width, height, onFinger]);
 
   const gesture = usePanGesture(
-    useMemo(
-      () => ({
-        manualActivation: true,
-        runOnJS: true,
-        disableReanimated: true,
-        ...trackFingers(target, lit => flash.current?.(lit)),
-      }),
-      [],
-    ),
+    useMemo(() => trackFingers(target, lit => flash.current?.(lit)), []),
   );
 
   return (

@@ -1,5 +1,7 @@
 import type {RefObject} from 'react';
-import type {GestureTouchEvent} from 'react-native-gesture-handler';
+import {Platform} from 'react-native';
+import {State} from 'react-native-gesture-handler';
+import type {PanGestureConfig} from 'react-native-gesture-handler';
 
 /** What becomes of one finger after it lands. */
 export interface Finger {
@@ -17,18 +19,17 @@ export interface FingerTarget {
   onFinger(): Finger;
 }
 
-type TouchHandlers = Record<
-  'onTouchesDown' | 'onTouchesMove' | 'onTouchesUp' | 'onTouchesCancel',
-  (event: GestureTouchEvent) => void
->;
+/** In a browser an inactive pan reports no moves outside its view, so it is made to fail there. */
+const FAILS_OUTSIDE = Platform.OS === 'web';
 
 /** How far a finger may roll past the edge before it has slid off. */
 const SLOP = 6;
 
+/** A pan that never activates, and so never competes with a finger elsewhere. */
 export const trackFingers = (
   target: RefObject<FingerTarget | null>,
   onPressedChange: (pressed: boolean) => void,
-): TouchHandlers => {
+): PanGestureConfig => {
   const fingers = new Map<number, Finger | undefined>();
   const pressing = new Set<number>();
 
@@ -42,6 +43,10 @@ export const trackFingers = (
   };
 
   return {
+    manualActivation: true,
+    runOnJS: true,
+    disableReanimated: true,
+    shouldCancelWhenOutside: FAILS_OUTSIDE,
     onTouchesDown({changedTouches}) {
       for (const {id} of changedTouches) {
         leave(id);
@@ -66,11 +71,12 @@ export const trackFingers = (
         fingers.delete(id);
       }
     },
-    onTouchesCancel() {
+    onTouchesCancel({state}) {
+      const slidOff = FAILS_OUTSIDE && state === State.FAILED;
       for (const [id, finger] of fingers) {
         leave(id);
         // Unmounting cancels touches too, but that is not the system taking them.
-        if (target.current) {
+        if (target.current && !slidOff) {
           finger?.onCancel?.();
         }
       }

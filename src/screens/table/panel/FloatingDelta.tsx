@@ -7,7 +7,7 @@ import type {Box} from '../../../components/seating';
 import {capped, signed} from '../../../components/wording';
 import {MERGE_WINDOW_MS, lifeSwing} from '../../../game/steps';
 import {useStores} from '../../../state/hooks';
-import {common} from '../../../theme';
+import {colors, common} from '../../../theme';
 import FittedText from '../FittedText';
 import {figureSize} from './panelPlan';
 import {panelStyles} from './panelStyles';
@@ -55,7 +55,13 @@ const Amount = ({playerId, box, testID}: FloatingDeltaProps) => {
   // Sized for at least three figures, so that it does not jump at 10.
   const fontSize = figureSize(text.padEnd(3), box);
   return (
-    <FittedText testID={testID} style={[panelStyles.figures, {fontSize}]}>
+    <FittedText
+      testID={testID}
+      style={[
+        panelStyles.figures,
+        amount < 0 ? styles.loss : styles.gain,
+        {fontSize},
+      ]}>
       {text}
     </FittedText>
   );
@@ -88,6 +94,8 @@ const FloatingDelta = (props: FloatingDeltaProps) => (
 );
 
 const styles = StyleSheet.create({
+  gain: {color: colors.gain},
+  loss: {color: colors.loss},
   gone: {opacity: 0, transform: [{translateY: -6}]},
 });
 

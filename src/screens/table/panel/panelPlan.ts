@@ -30,8 +30,11 @@ const CHIP_ASPECT = {least: 2.2, usual: 2.5};
 export const clamp = (value: number, least: number, most: number): number =>
   Math.max(least, Math.min(value, most));
 
-const scaleOf = ({width, height}: Size): number =>
-  clamp(Math.min(width, height * 1.3) / 200, 0.75, 1.6);
+/** Labels grow more slowly than the panel, which leaves the gain to the life total. */
+const scaleOf = ({width, height}: Size): number => {
+  const ratio = Math.min(width, height * 1.3) / 200;
+  return clamp(Math.min(ratio, ratio ** 0.6), 0.75, 1.8);
+};
 
 /** The touch area of the button in the far right corner. */
 export const sheetButtonSize = (panel: Size): Size => {
@@ -100,7 +103,7 @@ export const planPanel = (panel: Size, contents: PanelContents): PanelPlan => {
   const nameBottom = edge + 19 * scale;
   const headerBottom = nameBottom + (contents.hasStatus ? 19 * scale : 0);
   const creditTop = height - edge - (contents.hasCredit ? 12 * scale : 0);
-  const chipHeight = 21 * scale;
+  const chipHeight = 22 * scale;
   const chips = packChips(
     contents.chipCount,
     between(side, creditTop - height * 0.31, right, creditTop),
@@ -117,15 +120,15 @@ export const planPanel = (panel: Size, contents: PanelContents): PanelPlan => {
     markSize: 14 * scale,
   };
 
-  if (height < 240 || height < width * 0.7) {
+  if (height < 240 || height < width * 1.15) {
     const gutter = side + shared.markSize + edge;
     return {
       ...shared,
       plus: between(side, headerBottom, gutter, height / 2),
       minus: between(side, height / 2, gutter, footerTop),
-      life: between(gutter, headerBottom, buttonLeft, footerTop),
+      life: between(gutter, headerBottom, buttonLeft, footerTop - 2),
       delta: between(
-        buttonLeft,
+        buttonLeft + edge,
         button.height,
         width - edge,
         Math.min(footerTop, height - button.height),

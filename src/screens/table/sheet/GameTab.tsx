@@ -1,7 +1,6 @@
 import {StyleSheet} from 'react-native';
 import Button from '../../../components/Button';
 import Grid from '../../../components/Grid';
-import Group from '../../../components/Group';
 import {survivors} from '../../../game/elimination';
 import type {Player} from '../../../game/types';
 import {useSession} from '../../../state/hooks';
@@ -30,25 +29,23 @@ const GameTab = ({player, wide, onAsk, onClose}: GameTabProps) => {
     : ['lose', 'gain', 'set'];
 
   const life = (
-    <Group label="Life">
-      <Grid columns={3} stretch>
-        {actions.map(action => (
-          <Button
-            key={action}
-            testID={`action-${action}`}
-            label={LIFE_ACTIONS[action]}
-            onPress={() => onAsk(lifeRequest(action, player, tally))}
-            style={styles.action}
-          />
-        ))}
-      </Grid>
-    </Group>
+    <Grid columns={3} stretch>
+      {actions.map(action => (
+        <Button
+          key={action}
+          testID={`action-${action}`}
+          label={LIFE_ACTIONS[action]}
+          onPress={() => onAsk(lifeRequest(action, player, tally))}
+          style={styles.action}
+        />
+      ))}
+    </Grid>
   );
   const counters = <CounterRows playerId={player.id} tally={tally} />;
 
   if (!commander) {
     return (
-      <SheetBody wide={wide} aside={<Group label="Counters">{counters}</Group>}>
+      <SheetBody wide={wide} aside={counters}>
         {life}
       </SheetBody>
     );

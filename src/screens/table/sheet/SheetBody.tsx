@@ -11,6 +11,7 @@ interface SheetBodyProps {
 
 const SheetBody = ({wide, children, aside}: SheetBodyProps) => (
   <ScrollView
+    testID="sheet-body"
     alwaysBounceVertical={false}
     persistentScrollbar
     keyboardShouldPersistTaps="handled"

@@ -6,7 +6,7 @@ import {lastHit} from '../../../game/commanders';
 import type {Threat} from '../../../game/commanders';
 import {isNearLethal} from '../../../game/elimination';
 import {usePlayers, useSession} from '../../../state/hooks';
-import {colors, common, radius, space, type} from '../../../theme';
+import {colors, common, fonts, radius, space, type} from '../../../theme';
 import {distanceToLethal} from './amountRequests';
 import type {AmountRequest} from './amountRequests';
 import GaugeStepper from './GaugeStepper';
@@ -42,7 +42,7 @@ const ThreatRow = ({
           <View style={styles.name}>
             <Text
               numberOfLines={1}
-              style={[type.strong, common.shrink, styles.owner]}>
+              style={[type.body, common.shrink, styles.owner]}>
               {owner.name}
             </Text>
             {pips > 0 && (
@@ -60,7 +60,7 @@ const ThreatRow = ({
             {distance}
           </Text>
         </View>
-        {!again && <Text style={[type.strong, styles.hit]}>Hit…</Text>}
+        {!again && <Text style={[type.strong, styles.hit]}>Hit</Text>}
       </Tappable>
       {!!again && (
         <PadKey
@@ -95,8 +95,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentWash,
   },
   name: {flexDirection: 'row', alignItems: 'baseline', gap: space.xs},
-  owner: {fontSize: 15},
-  small: {fontSize: 12},
+  owner: {fontFamily: fonts.display},
+  small: {fontSize: 12, fontFamily: fonts.display},
   near: {color: colors.amber},
   hit: {color: colors.accent, paddingRight: space.sm},
 });

@@ -16,9 +16,9 @@ export interface AmountRequest {
 }
 
 export const LIFE_ACTIONS = {
-  lose: 'Lose',
-  gain: 'Gain',
-  set: 'Set',
+  lose: 'Lose life',
+  gain: 'Gain life',
+  set: 'Set life',
   each: 'Each opponent',
   drain: 'Drain',
 };

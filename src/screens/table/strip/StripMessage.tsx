@@ -47,7 +47,7 @@ const StripMessage = ({width, message}: StripMessageProps) => {
 };
 
 const styles = StyleSheet.create({
-  slot: {justifyContent: 'center', pointerEvents: 'none'},
+  slot: {justifyContent: 'center', paddingHorizontal: 2, pointerEvents: 'none'},
   large: {fontSize: 16},
   small: {fontSize: 11},
   who: {color: colors.textMuted},

@@ -1,0 +1,51 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import App from '../../App';
+import {fakeDevice} from './fakeDevice';
+
+const METRICS = {
+  frame: {x: 0, y: 0, width: 390, height: 844},
+  insets: {top: 47, right: 0, bottom: 34, left: 0},
+};
+
+export const pass = ms => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Renders the whole app as a phone would, on a fake clock. */
+export const renderApp = async overrides => {
+  jest.useFakeTimers();
+  const device = fakeDevice(overrides);
+  render(<App device={device} />);
+  fireEvent(screen.UNSAFE_getByType('RNCSafeAreaProvider'), 'insetsChange', {
+    nativeEvent: METRICS,
+  });
+  await pass(10);
+  return device;
+};
+
+/** Works each control the way a screen reader does. */
+export const activate = async (...targets) => {
+  for (const target of targets) {
+    const control =
+      typeof target === 'string' ? screen.getAllByTestId(target)[0] : target;
+    if (
+      control.props.accessibilityActions?.some(({name}) => name === 'activate')
+    ) {
+      fireEvent(control, 'accessibilityAction', {
+        nativeEvent: {actionName: 'activate'},
+      });
+    } else {
+      fireEvent.press(control);
+    }
+    // Once for the next screen's code to load, and once for its data.
+    await pass(10);
+    await pass(10);
+  }
+};
+
+export const startGame = async overrides => {
+  const device = await renderApp(overrides);
+  await activate('home-new-game', 'setup-start');
+  return device;
+};
+
+export const lives = () =>
+  screen.getAllByTestId(/^life-/).map(total => total.props.children);
