@@ -78,6 +78,10 @@ export const common = StyleSheet.create({
     borderRadius: radius.card,
     overflow: 'hidden',
   },
+  ruled: {
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
   padded: {padding: space.lg, gap: space.md},
   pressed: {opacity: 0.6},
   disabled: {opacity: 0.4},

@@ -9,30 +9,36 @@ import Notice from './Notice';
 interface ScreenProps {
   /** For a screen with no navigation bar above it. */
   bare?: boolean;
+  /** Covers the screen, and hides it from a screen reader. */
+  dialog?: ReactNode;
   children: ReactNode;
 }
 
 /** Keeps content clear of the system's bars, and at a readable width on a tablet. */
-const Screen = ({bare, children}: ScreenProps) => {
+const Screen = ({bare, dialog, children}: ScreenProps) => {
   const {top, bottom} = useSafeAreaInsets();
   const saved = useStore(useStores().storage, state => state.saved);
   return (
-    <View
-      style={[
-        styles.screen,
-        {paddingBottom: bottom},
-        bare && {paddingTop: top},
-      ]}>
-      {!saved && (
-        <View style={styles.notice}>
-          <Notice
-            title="Not saved"
-            detail="The phone’s storage may be full. Tallyward keeps trying while it is open."
-          />
-        </View>
-      )}
-      {children}
-    </View>
+    <>
+      <View
+        aria-hidden={!!dialog}
+        style={[
+          styles.screen,
+          {paddingBottom: bottom},
+          bare && {paddingTop: top},
+        ]}>
+        {!saved && (
+          <View style={styles.notice}>
+            <Notice
+              title="Not saved"
+              detail="The phone’s storage may be full. Tallyward keeps trying while it is open."
+            />
+          </View>
+        )}
+        {children}
+      </View>
+      {dialog || null}
+    </>
   );
 };
 

@@ -1,3 +1,4 @@
+import {sumOf} from '../game/dice';
 import {findPlayer} from '../game/players';
 import type {TimelineEntry} from '../game/timeline';
 import type {Player, Shift} from '../game/types';
@@ -49,8 +50,7 @@ const phrases = (
       return ['Game reset'];
     case 'dice': {
       const {diceSides, diceResults} = entry;
-      const sum = diceResults.reduce((total, result) => total + result, 0);
-      const what = `Dice ${diceResults.length}d${diceSides}: ${sum}`;
+      const what = `Dice ${diceResults.length}d${diceSides}: ${sumOf(diceResults)}`;
       return diceResults.length > 1 ? [what, diceResults.join(' + ')] : [what];
     }
     default:

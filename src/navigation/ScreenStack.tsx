@@ -19,6 +19,25 @@ const HistoryScreen = onFirstUse(
   () => import('../screens/history/HistoryScreen'),
 );
 
+const PastGameScreen = onFirstUse(
+  () => import('../screens/history/PastGameScreen'),
+);
+const DiceScreen = onFirstUse(() => import('../screens/dice/DiceScreen'));
+const RulebookScreen = onFirstUse(
+  () => import('../screens/rulebook/RulebookScreen'),
+);
+const ChapterScreen = onFirstUse(
+  () => import('../screens/rulebook/ChapterScreen'),
+);
+const PartScreen = onFirstUse(() => import('../screens/rulebook/PartScreen'));
+const PreferencesScreen = onFirstUse(
+  () => import('../screens/settings/PreferencesScreen'),
+);
+
+const titled = ({route}: {route: {params: {title: string}}}) => ({
+  title: route.params.title,
+});
+
 const Stack = createNativeStackNavigator<Routes>();
 
 const THEME: Theme = {
@@ -66,6 +85,20 @@ const ScreenStack = ({navigationRef}: ScreenStackProps) => (
       />
       <Stack.Screen name="Table" component={TableScreen} options={TABLE} />
       <Stack.Screen name="History" component={HistoryScreen} />
+      <Stack.Screen
+        name="PastGame"
+        component={PastGameScreen}
+        options={{title: 'Past game'}}
+      />
+      <Stack.Screen name="Dice" component={DiceScreen} />
+      <Stack.Screen name="Rulebook" component={RulebookScreen} />
+      <Stack.Screen
+        name="RuleChapter"
+        component={ChapterScreen}
+        options={titled}
+      />
+      <Stack.Screen name="RulePart" component={PartScreen} options={titled} />
+      <Stack.Screen name="Settings" component={PreferencesScreen} />
     </Stack.Navigator>
   </NavigationContainer>
 );

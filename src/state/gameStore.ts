@@ -30,6 +30,14 @@ export interface GameStore extends StoreApi<GameState> {
 export const activeGame = ({session}: GameState): Game | undefined =>
   session?.game.status === 'active' ? session.game : undefined;
 
+/** For the parts of the Table, which is only shown while there is a game. */
+export const requireSession = ({session}: GameState): Session => {
+  if (!session) {
+    throw new Error('There is no game to show');
+  }
+  return session;
+};
+
 export const createGameStore = (
   archive: GameArchive,
   randomBytes: Device['randomBytes'],

@@ -1,6 +1,7 @@
 import {createContext, useContext} from 'react';
 import {useStore} from 'zustand';
 import type {Player, Session} from '../game/types';
+import {requireSession} from './gameStore';
 import type {Stores} from './stores';
 
 export const StoresContext = createContext<Stores | undefined>(undefined);
@@ -13,14 +14,8 @@ export const useStores = (): Stores => {
   return stores;
 };
 
-/** For the parts of the Table, which is only shown while there is a game. */
 export const useSession = <T>(select: (session: Session) => T): T =>
-  useStore(useStores().games, ({session}) => {
-    if (!session) {
-      throw new Error('There is no game to show');
-    }
-    return select(session);
-  });
+  useStore(useStores().games, state => select(requireSession(state)));
 
 export const usePlayers = (): readonly Player[] =>
   useSession(({game}) => game.players);

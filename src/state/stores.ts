@@ -38,6 +38,8 @@ export interface Stores {
   load(): Promise<void>;
   /** The app is leaving the screen, and may not be given time again. */
   suspend(): Promise<void>;
+  /** Says whether it worked. */
+  clearCache(): Promise<boolean>;
   /** A haptic tick, if they are on. */
   tick(): void;
 }
@@ -72,8 +74,22 @@ export const createStores = (device: Device): Stores => {
     }
   });
 
+  const clearCache = (): Promise<boolean> =>
+    Promise.all([device.cardStorage.clear(), device.clearImageCache()]).then(
+      () => true,
+      () => false,
+    );
+
+  // When the phone is full, cached cards give up their room to the game.
+  storage.subscribe(({saved}, was) => {
+    if (was.saved && !saved) {
+      clearCache();
+    }
+  });
+
   return {
     device,
+    clearCache,
     archive,
     holds,
     storage,

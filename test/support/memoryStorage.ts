@@ -8,6 +8,8 @@ export const memoryStorage = (
   initial: Record<string, string> = {},
 ): MemoryStorage => {
   const data = {...initial};
+  const removeMany = async (keys: string[]): Promise<void> =>
+    keys.forEach(key => delete data[key]);
   return {
     data,
     getMany: async keys =>
@@ -15,7 +17,8 @@ export const memoryStorage = (
     setMany: async entries => {
       Object.assign(data, entries);
     },
-    removeMany: async keys => keys.forEach(key => delete data[key]),
+    removeMany,
+    clear: () => removeMany(Object.keys(data)),
     getAllKeys: async () => Object.keys(data),
   };
 };

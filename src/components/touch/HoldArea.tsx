@@ -1,4 +1,5 @@
 import {useEffect, useRef} from 'react';
+import {AccessibilityInfo} from 'react-native';
 import {useStores} from '../../state/hooks';
 import FingerArea from './FingerArea';
 import type {AreaProps} from './FingerArea';
@@ -8,8 +9,7 @@ import type {Finger} from './trackFingers';
 export interface Steppable {
   /** Returns the way to take the step back, or nothing if it changed nothing. */
   step(by: number): (() => void) | undefined;
-  /** Speaks the value to a screen reader. */
-  announce(): void;
+  read(): number;
 }
 
 interface HoldAreaProps extends AreaProps {
@@ -50,7 +50,7 @@ const HoldArea = ({target, direction, ...props}: HoldAreaProps) => {
 
   const onActivate = () => {
     step(1);
-    target.announce();
+    AccessibilityInfo.announceForAccessibility(String(target.read()));
   };
 
   return <FingerArea {...props} onFinger={onFinger} onActivate={onActivate} />;

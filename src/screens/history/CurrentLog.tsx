@@ -1,12 +1,11 @@
-import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 import Button from '../../components/Button';
 import {describeEntry} from '../../components/describeEntry';
 import EmptyState from '../../components/EmptyState';
+import Footer from '../../components/Footer';
 import {nextUndo} from '../../game/undo';
 import {activeGame} from '../../state/gameStore';
 import {useStores} from '../../state/hooks';
-import {space} from '../../theme';
 import EventLog from './EventLog';
 
 const CurrentLog = () => {
@@ -27,20 +26,17 @@ const CurrentLog = () => {
   return (
     <>
       <EventLog game={game} />
-      <Button
-        testID="history-undo"
-        icon="undo"
-        label={['Undo', player?.name, what].filter(Boolean).join(' · ')}
-        disabled={!target}
-        onPress={() => games.dispatch({kind: 'undo'})}
-        style={styles.undo}
-      />
+      <Footer>
+        <Button
+          testID="history-undo"
+          icon="undo"
+          label={['Undo', player?.name, what].filter(Boolean).join(' · ')}
+          disabled={!target}
+          onPress={() => games.dispatch({kind: 'undo'})}
+        />
+      </Footer>
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  undo: {marginHorizontal: space.lg, marginVertical: space.md},
-});
 
 export default CurrentLog;

@@ -33,7 +33,7 @@ const EntryRow = ({entry, players}: EntryRowProps) => {
         ...details,
         time,
       ].join(', ')}
-      style={styles.row}>
+      style={[common.ruled, styles.row]}>
       {player ? (
         <PlayerBadge player={player} players={players} />
       ) : (
@@ -72,8 +72,6 @@ const styles = StyleSheet.create({
     gap: space.md,
     marginHorizontal: space.lg,
     paddingVertical: space.md,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.border,
   },
   text: {flex: 1, gap: 2},
   eliminated: {color: colors.redText},

@@ -1,10 +1,48 @@
+import {useCallback, useState} from 'react';
 import Screen from '../../components/Screen';
+import Tabs from '../../components/Tabs';
+import type {RouteProps} from '../../navigation/routes';
+import {useBackAction} from '../../navigation/useBackAction';
+import {activeGame} from '../../state/gameStore';
+import {useStores} from '../../state/hooks';
 import CurrentLog from './CurrentLog';
+import DeleteDialog from './DeleteDialog';
+import PastGames from './PastGames';
 
-const HistoryScreen = () => (
-  <Screen>
-    <CurrentLog />
-  </Screen>
-);
+const TABS = {current: 'This game', past: 'Past games'};
+
+const HistoryScreen = ({navigation}: RouteProps<'History'>) => {
+  const {games} = useStores();
+  const [tab, setTab] = useState<keyof typeof TABS>(
+    activeGame(games.getState()) ? 'current' : 'past',
+  );
+  const [deleting, setDeleting] = useState<string>();
+  const open = useCallback(
+    (gameKey: string) => navigation.navigate('PastGame', {gameKey}),
+    [navigation],
+  );
+  const closeDialog = () => setDeleting(undefined);
+
+  useBackAction(!!deleting, closeDialog);
+
+  return (
+    <Screen
+      dialog={
+        deleting && <DeleteDialog gameKey={deleting} onClose={closeDialog} />
+      }>
+      <Tabs
+        testID="history-tab"
+        labels={TABS}
+        selected={tab}
+        onSelect={setTab}
+      />
+      {tab === 'current' ? (
+        <CurrentLog />
+      ) : (
+        <PastGames onOpen={open} onDelete={setDeleting} />
+      )}
+    </Screen>
+  );
+};
 
 export default HistoryScreen;

@@ -1,4 +1,5 @@
 import {Text, View} from 'react-native';
+import IconButton from '../../components/IconButton';
 import Page from '../../components/Page';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
@@ -9,11 +10,25 @@ import TallyMark from './TallyMark';
 
 const ENTRIES = [
   {
+    route: 'Rulebook',
+    testID: 'home-rulebook',
+    icon: 'book-open-variant',
+    title: 'Rulebook',
+    subtitle: 'The full rules, offline',
+  },
+  {
+    route: 'Dice',
+    testID: 'home-dice',
+    icon: 'dice-multiple',
+    title: 'Dice',
+    subtitle: 'From d4 to d20',
+  },
+  {
     route: 'History',
     testID: 'home-history',
     icon: 'history',
     title: 'History',
-    subtitle: 'This game and past games',
+    subtitle: 'Events and past games',
   },
 ] as const;
 
@@ -28,6 +43,12 @@ const HomeScreen = ({navigation}: RouteProps<'Home'>) => (
           style={[type.display, common.fill]}>
           Tallyward
         </Text>
+        <IconButton
+          testID="home-settings"
+          icon="cog"
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
       </View>
       <PlayOptions
         onResume={() => navigation.navigate('Table')}

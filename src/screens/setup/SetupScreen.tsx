@@ -1,28 +1,25 @@
 import {useRef, useState} from 'react';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {Keyboard} from 'react-native';
 import type {ScrollView} from 'react-native';
 import Button from '../../components/Button';
-import Choice from '../../components/Choice';
 import Dialog from '../../components/Dialog';
 import Field from '../../components/Field';
-import Grid from '../../components/Grid';
+import Footer from '../../components/Footer';
+import FormatChoices from '../../components/FormatChoices';
 import Group from '../../components/Group';
 import Page from '../../components/Page';
 import Screen from '../../components/Screen';
-import {FORMAT_NAMES} from '../../components/wording';
 import {findLayout} from '../../game/layouts';
 import {
   FORMAT_LIFE,
   MAX_STARTING_LIFE,
   parseStartingLife,
 } from '../../game/setup';
-import {FORMATS} from '../../game/types';
 import type {Format} from '../../game/types';
 import type {RouteProps} from '../../navigation/routes';
 import {useBackAction} from '../../navigation/useBackAction';
 import {activeGame} from '../../state/gameStore';
 import {useStores} from '../../state/hooks';
-import {colors, space} from '../../theme';
 import SeatOptions from './SeatOptions';
 
 const SetupScreen = ({navigation}: RouteProps<'Setup'>) => {
@@ -64,88 +61,67 @@ const SetupScreen = ({navigation}: RouteProps<'Setup'>) => {
     }
   };
 
+  const question = (
+    <Dialog
+      title="A game is still going"
+      message="Finish it to keep it among your past games, or discard it for good."
+      onCancel={() => setAsking(false)}>
+      <Button
+        testID="confirm-yes"
+        tone="primary"
+        label="Finish it and start"
+        onPress={() => start('finish')}
+      />
+      <Button
+        testID="confirm-discard"
+        tone="danger"
+        label="Discard it and start"
+        onPress={() => start('discard')}
+      />
+    </Dialog>
+  );
+
   return (
-    <>
-      <Screen>
-        <Page ref={page}>
-          <Group label="Format">
-            <Grid columns={2}>
-              {FORMATS.map(option => (
-                <Choice
-                  key={option}
-                  testID={`setup-format-${option}`}
-                  label={FORMAT_NAMES[option]}
-                  detail={
-                    option === 'custom'
-                      ? 'Any life'
-                      : `${FORMAT_LIFE[option]} life`
-                  }
-                  selected={option === format}
-                  onPress={() => {
-                    setFormat(option);
-                    setLife(lifeFor(option));
-                  }}
-                />
-              ))}
-            </Grid>
-          </Group>
-          <Group label="Starting life">
-            <Field
-              testID="setup-life"
-              label="Starting life"
-              inputMode="numeric"
-              selectTextOnFocus
-              value={life}
-              onChangeText={setLife}
-              error={
-                startingLife === undefined
-                  ? `Enter a whole number from 1 to ${MAX_STARTING_LIFE}.`
-                  : undefined
-              }
-            />
-          </Group>
-          <SeatOptions />
-        </Page>
-        <View style={styles.footer}>
-          <Button
-            testID="setup-start"
-            tone="primary"
-            icon="play"
-            label="Start"
-            onPress={() => start()}
+    <Screen dialog={asking && question}>
+      <Page ref={page}>
+        <Group label="Format">
+          <FormatChoices
+            testID="setup-format"
+            selected={format}
+            onSelect={option => {
+              setFormat(option);
+              setLife(lifeFor(option));
+            }}
           />
-        </View>
-      </Screen>
-      {asking && (
-        <Dialog
-          title="A game is still going"
-          message="Finish it to keep it among your past games, or discard it for good."
-          onCancel={() => setAsking(false)}>
-          <Button
-            testID="confirm-yes"
-            tone="primary"
-            label="Finish it and start"
-            onPress={() => start('finish')}
+        </Group>
+        <Group label="Starting life">
+          <Field
+            testID="setup-life"
+            label="Starting life"
+            inputMode="numeric"
+            selectTextOnFocus
+            value={life}
+            onChangeText={setLife}
+            error={
+              startingLife === undefined
+                ? `Enter a whole number from 1 to ${MAX_STARTING_LIFE}.`
+                : undefined
+            }
           />
-          <Button
-            testID="confirm-discard"
-            tone="danger"
-            label="Discard it and start"
-            onPress={() => start('discard')}
-          />
-        </Dialog>
-      )}
-    </>
+        </Group>
+        <SeatOptions />
+      </Page>
+      <Footer>
+        <Button
+          testID="setup-start"
+          tone="primary"
+          icon="play"
+          label="Start"
+          onPress={() => start()}
+        />
+      </Footer>
+    </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  footer: {
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-  },
-});
 
 export default SetupScreen;

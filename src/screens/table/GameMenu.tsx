@@ -8,7 +8,7 @@ import type {RowProps} from '../../components/Row';
 import type {Move} from '../../game/play';
 import {usePlayers, useStores} from '../../state/hooks';
 
-export type MenuDestination = 'History' | 'Home';
+export type MenuDestination = 'Dice' | 'History' | 'Home';
 
 interface GameMenuProps {
   onGo: (destination: MenuDestination) => void;
@@ -75,6 +75,12 @@ const GameMenu = ({onGo, onClose}: GameMenuProps) => {
   }
 
   const rows: RowProps[] = [
+    {
+      testID: 'menu-dice',
+      icon: 'dice-multiple',
+      title: 'Dice',
+      onPress: () => onGo('Dice'),
+    },
     {
       testID: 'menu-history',
       icon: 'history',

@@ -1,4 +1,5 @@
 import type {Box, Size} from '../../../components/seating';
+import {clamp} from '../../../game/clamp';
 import {TOUCH} from '../../../theme';
 
 export interface PanelContents {
@@ -26,9 +27,6 @@ const FIGURE_WIDTH = 0.51;
 const FIGURE_HEIGHT = 0.8;
 
 const CHIP_ASPECT = {least: 2.2, usual: 2.5};
-
-export const clamp = (value: number, least: number, most: number): number =>
-  Math.max(least, Math.min(value, most));
 
 /** Labels grow more slowly than the panel, which leaves the gain to the life total. */
 const scaleOf = ({width, height}: Size): number => {

@@ -1,6 +1,6 @@
 import {seenSize} from '../../../components/seating';
 import type {Box, Place} from '../../../components/seating';
-import {clamp} from '../panel/panelPlan';
+import {clamp} from '../../../game/clamp';
 
 export interface SheetPlan {
   /** The whole screen, turned to whoever reads the sheet. */

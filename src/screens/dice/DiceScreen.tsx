@@ -1,0 +1,116 @@
+import {useState} from 'react';
+import {AccessibilityInfo, Text, View} from 'react-native';
+import {createStore, useStore} from 'zustand';
+import Button from '../../components/Button';
+import Choice from '../../components/Choice';
+import Footer from '../../components/Footer';
+import Grid from '../../components/Grid';
+import Group from '../../components/Group';
+import Page from '../../components/Page';
+import PlayerChoices from '../../components/PlayerChoices';
+import Screen from '../../components/Screen';
+import Stepper from '../../components/Stepper';
+import type {Steppable} from '../../components/touch/HoldArea';
+import {clamp} from '../../game/clamp';
+import {DIE_SIDES, MAX_DICE, rollDice, sumOf} from '../../game/dice';
+import type {Roll} from '../../game/types';
+import {activeGame} from '../../state/gameStore';
+import {useStores} from '../../state/hooks';
+import {common, type} from '../../theme';
+import DiceTray from './DiceTray';
+
+const useDiceCount = (): [number, Steppable] => {
+  const [count] = useState(() => createStore(() => 1));
+  return [
+    useStore(count),
+    {
+      read: count.getState,
+      step(by) {
+        const before = count.getState();
+        count.setState(clamp(before + by, 1, MAX_DICE));
+        return count.getState() === before
+          ? undefined
+          : () => count.setState(before);
+      },
+    },
+  ];
+};
+
+const DiceScreen = () => {
+  const {device, games, tick} = useStores();
+  const players = useStore(games, state => activeGame(state)?.players);
+  const [sides, setSides] = useState(20);
+  const [count, countSteps] = useDiceCount();
+  const [playerId, setPlayerId] = useState<string>();
+  const [latest, setLatest] = useState<{serial: number; roll?: Roll}>({
+    serial: 0,
+  });
+
+  const throwDice = () => {
+    const roll = {
+      playerId,
+      diceSides: sides,
+      diceResults: rollDice(sides, count, device.randomBytes),
+    };
+    setLatest(({serial}) => ({serial: serial + 1, roll}));
+    games.dispatch({kind: 'roll', roll});
+    tick();
+    AccessibilityInfo.announceForAccessibility(
+      `${roll.diceResults.join(', ')}. Sum ${sumOf(roll.diceResults)}`,
+    );
+  };
+
+  return (
+    <Screen>
+      <DiceTray key={latest.serial} roll={latest.roll} />
+      <Page>
+        <View style={common.stack}>
+          <Grid columns={3}>
+            {DIE_SIDES.map(option => (
+              <Choice
+                key={option}
+                testID={`dice-sides-${option}`}
+                label={`d${option}`}
+                selected={option === sides}
+                onPress={() => setSides(option)}
+              />
+            ))}
+          </Grid>
+          <View style={common.row}>
+            <Text style={[type.body, common.fill]}>Number of dice</Text>
+            <Stepper
+              testID="dice-count"
+              label="Number of dice"
+              value={count}
+              target={countSteps}
+            />
+          </View>
+        </View>
+        {players && (
+          <Group label="Log the roll for">
+            <View style={common.wrap}>
+              <PlayerChoices
+                testID="dice-player"
+                players={players}
+                nobody="The table"
+                selectedId={playerId}
+                onSelect={setPlayerId}
+              />
+            </View>
+          </Group>
+        )}
+      </Page>
+      <Footer>
+        <Button
+          testID="dice-roll"
+          tone="primary"
+          icon="dice-multiple"
+          label={`Roll ${count}d${sides}`}
+          onPress={throwDice}
+        />
+      </Footer>
+    </Screen>
+  );
+};
+
+export default DiceScreen;

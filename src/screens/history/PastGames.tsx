@@ -1,0 +1,39 @@
+import Awaiting from '../../components/Awaiting';
+import EmptyState from '../../components/EmptyState';
+import List from '../../components/List';
+import {usePastGames} from '../../state/pastGames';
+import PastGameRow from './PastGameRow';
+
+interface PastGamesProps {
+  onOpen: (key: string) => void;
+  onDelete: (key: string) => void;
+}
+
+const PastGames = (actions: PastGamesProps) => {
+  const query = usePastGames();
+  if (query.data?.length === 0) {
+    return (
+      <EmptyState
+        icon="trophy-outline"
+        title="No past games"
+        detail="Each game you finish is kept here."
+      />
+    );
+  }
+  return (
+    <List
+      data={query.data}
+      renderItem={({item}) => <PastGameRow entry={item} {...actions} />}
+      onEndReached={() =>
+        query.hasNextPage && query.fetchNextPage({cancelRefetch: false})
+      }
+      ListFooterComponent={
+        query.isSuccess ? null : (
+          <Awaiting query={query} failure="Couldn’t read your past games" />
+        )
+      }
+    />
+  );
+};
+
+export default PastGames;

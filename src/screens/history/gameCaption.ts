@@ -1,0 +1,11 @@
+import {FORMAT_NAMES} from '../../components/wording';
+import type {GameSummary} from '../../game/types';
+
+const DATE = new Intl.DateTimeFormat(undefined, {
+  year: 'numeric',
+  month: 'short',
+  day: 'numeric',
+});
+
+export const gameCaption = (game: GameSummary): string =>
+  `${DATE.format(game.createdAt)} · ${FORMAT_NAMES[game.format]}`;

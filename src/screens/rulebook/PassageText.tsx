@@ -1,0 +1,49 @@
+import {memo} from 'react';
+import {StyleSheet, Text, View} from 'react-native';
+import type {Passage} from '../../services/rulebook/parts';
+import {colors, space, type} from '../../theme';
+
+interface PassageTextProps {
+  passage: Passage;
+  found?: boolean;
+}
+
+const PassageText = ({
+  passage: {label, text, examples},
+  found,
+}: PassageTextProps) => (
+  <View
+    testID={found ? 'rule-found' : 'rule'}
+    style={[styles.passage, found && styles.found]}>
+    {!!label && <Text style={[type.strong, styles.label]}>{label}</Text>}
+    <Text selectable style={type.prose}>
+      {text}
+    </Text>
+    {examples?.map((example, index) => (
+      <View key={index} style={styles.example}>
+        <Text selectable style={[type.prose, styles.exampleText]}>
+          {example}
+        </Text>
+      </View>
+    ))}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  passage: {
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  found: {backgroundColor: colors.accentWash},
+  label: {color: colors.accent},
+  example: {
+    marginTop: space.xs,
+    paddingLeft: space.md,
+    borderLeftWidth: 2,
+    borderColor: colors.border,
+  },
+  exampleText: {color: colors.textMuted, fontStyle: 'italic'},
+});
+
+export default memo(PassageText);

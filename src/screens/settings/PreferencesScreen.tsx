@@ -1,0 +1,98 @@
+import {useState} from 'react';
+import {Text, View} from 'react-native';
+import {useStore} from 'zustand';
+import {displayName, version} from '../../../app.json';
+import FormatChoices from '../../components/FormatChoices';
+import Group from '../../components/Group';
+import Icon from '../../components/Icon';
+import Page from '../../components/Page';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import SwitchRow from '../../components/SwitchRow';
+import {useStores} from '../../state/hooks';
+import {colors, common, type} from '../../theme';
+
+const CACHE_STATES = {
+  idle: {
+    icon: 'delete-sweep',
+    text: 'Removes cards, rulings, recent searches and images. Games and chosen artwork stay.',
+  },
+  cleared: {icon: 'check', text: 'Cache cleared'},
+  failed: {icon: 'alert', text: 'Couldn’t clear the cache. Try again.'},
+} as const;
+
+const PreferencesScreen = () => {
+  const {settings, clearCache} = useStores();
+  const {defaultFormat, keepAwake, haptics} = useStore(settings);
+  const [cache, setCache] = useState<keyof typeof CACHE_STATES>('idle');
+  return (
+    <Screen>
+      <Page>
+        <Group label="Default format">
+          <FormatChoices
+            testID="settings-format"
+            selected={defaultFormat}
+            onSelect={format => settings.update({defaultFormat: format})}
+          />
+        </Group>
+        <Group label="At the table">
+          <View style={common.card}>
+            <SwitchRow
+              testID="settings-keep-awake"
+              title="Keep screen awake"
+              subtitle="During a game"
+              value={keepAwake}
+              onChange={on => settings.update({keepAwake: on})}
+              style={common.ruled}
+            />
+            <SwitchRow
+              testID="settings-haptics"
+              title="Haptics"
+              subtitle="A tick for each change"
+              value={haptics}
+              onChange={on => settings.update({haptics: on})}
+            />
+          </View>
+        </Group>
+        <Group label="Storage">
+          <Row
+            testID="settings-clear-cache"
+            title="Clear cache"
+            subtitle={CACHE_STATES[cache].text}
+            aria-live="polite"
+            trailing={
+              <Icon name={CACHE_STATES[cache].icon} color={colors.textMuted} />
+            }
+            onPress={async () =>
+              setCache((await clearCache()) ? 'cleared' : 'failed')
+            }
+            style={common.card}
+          />
+        </Group>
+        <Group label="About">
+          <View style={[common.card, common.padded]}>
+            <Text style={type.strong}>
+              {displayName} {version}
+            </Text>
+            <Text style={type.caption}>
+              {displayName} is unofficial Fan Content permitted under the Fan
+              Content Policy. Not approved/endorsed by Wizards. Portions of the
+              materials used are property of Wizards of the Coast. ©Wizards of
+              the Coast LLC.
+            </Text>
+            <Text style={type.caption}>
+              Card data and images come from Scryfall, which does not endorse
+              this app.
+            </Text>
+            <Text style={type.caption}>
+              The Barlow typeface is by The Barlow Project Authors, under the
+              SIL Open Font License.
+            </Text>
+          </View>
+        </Group>
+      </Page>
+    </Screen>
+  );
+};
+
+export default PreferencesScreen;

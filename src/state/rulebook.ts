@@ -1,0 +1,29 @@
+import {useQuery} from '@tanstack/react-query';
+import type {UseQueryResult} from '@tanstack/react-query';
+import {partsOf} from '../services/rulebook/parts';
+import type {Part} from '../services/rulebook/parts';
+import {createRuleSearch} from '../services/rulebook/search';
+import type {RuleHit} from '../services/rulebook/search';
+import type {Rulebook} from '../types/rulebook';
+import {useStores} from './hooks';
+import {useQueryTracker} from './queries';
+
+export interface OpenRulebook {
+  book: Rulebook;
+  parts: Part[];
+  search: (typed: string) => RuleHit[];
+}
+
+/** Loaded when first asked for, then kept. */
+export const useRulebook = (): UseQueryResult<OpenRulebook> => {
+  const {device} = useStores();
+  const queryFn = async () => {
+    const book = await device.loadRulebook();
+    const parts = partsOf(book);
+    return {book, parts, search: createRuleSearch(parts)};
+  };
+  return useQuery(
+    {queryKey: ['rulebook'], queryFn, staleTime: Infinity, gcTime: Infinity},
+    useQueryTracker(),
+  );
+};
