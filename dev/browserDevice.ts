@@ -1,15 +1,34 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import type {Device} from '../src/types/device';
+import {CachedImage, Gradient} from './pictures';
 import {loadRulebook} from './rulebook';
 import {setKeepAwake} from './wakeLock';
 
+const switches = new URLSearchParams(location.search);
+const live = switches.get('cards') === 'live';
+const cameraAnswer = switches.get('camera') === 'denied' ? 'denied' : 'granted';
+
 export const browserDevice: Device = {
   gameStorage: createAsyncStorage('tallyward-games'),
-  cardStorage: createAsyncStorage('tallyward-cards'),
+  // Sample cards must never answer for real ones.
+  cardStorage: createAsyncStorage(
+    live ? 'tallyward-cards' : 'tallyward-sample-cards',
+  ),
+  fetch: live
+    ? // A browser sends its own User-Agent.
+      (url, {headers: {Accept}, signal}) =>
+        fetch(url, {headers: {Accept}, signal})
+    : async url =>
+        (await import('./cards/sampleService')).answerAsScryfall(url),
+  isOnline: async () => !live || navigator.onLine,
   // A page cannot empty the browser's image cache.
   clearImageCache: async () => {},
   loadRulebook,
+  loadCamera: async () =>
+    (await import('./typedCamera')).typedCamera(cameraAnswer),
   hapticTick: () => navigator.vibrate?.(8),
   setKeepAwake,
   randomBytes: count => crypto.getRandomValues(new Uint8Array(count)),
+  CachedImage,
+  Gradient,
 };

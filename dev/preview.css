@@ -34,6 +34,12 @@ body {
   overflow: hidden;
 }
 
+.fill {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+}
+
 /* Chromium will not scroll a sideways view by touch while its other axis is hidden. */
 [data-testid='sheet-body'] {
   overflow-x: auto !important;

@@ -29,6 +29,23 @@ export const colors = {
   eliminated: 'rgba(44, 44, 44, 0.95)',
 } as const;
 
+/** Dark enough for white text to keep its contrast over white artwork. */
+export const artShade = [
+  'rgba(0, 0, 0, 0.68)',
+  'rgba(0, 0, 0, 0.54)',
+  'rgba(0, 0, 0, 0.6)',
+];
+
+export const manaColors: Partial<Record<string, string>> = {
+  W: '#F8F3D4',
+  U: '#A9D8F5',
+  B: '#B7A9B8',
+  R: '#F7A88C',
+  G: '#9AD3AC',
+  hybrid: '#E6CB7A',
+  generic: '#D0CDCA',
+};
+
 export const space = {
   xs: 4,
   sm: 8,
@@ -38,7 +55,13 @@ export const space = {
   xxl: 24,
   huge: 32,
 } as const;
-export const radius = {control: 8, card: 12, sheet: 20, round: 999} as const;
+export const radius = {
+  control: 8,
+  card: 12,
+  panel: 16,
+  sheet: 20,
+  round: 999,
+} as const;
 
 /** The least width and height of anything that can be pressed. */
 export const TOUCH = 44;
@@ -63,6 +86,7 @@ export const type = StyleSheet.create({
   },
   error: {color: colors.redText, fontSize: 14},
   centred: {textAlign: 'center'},
+  italic: {fontStyle: 'italic'},
 });
 
 export const common = StyleSheet.create({

@@ -89,6 +89,8 @@ export class Phone {
         y: y + (down * step) / 6,
       });
     }
+    // Resting first avoids a fling, during which Chromium swallows the next tap.
+    await this.page.waitForTimeout(200);
     await this.touch('touchEnd');
   }
 
@@ -123,6 +125,11 @@ export class Phone {
       ...[...String(amount)].map(digit => `key-${digit}`),
       'key-ok',
     );
+  }
+
+  async search(query: string): Promise<void> {
+    await this.find('search-input').fill(query);
+    await this.page.keyboard.press('Enter');
   }
 
   /** Puts records in the game database, and relaunches. */

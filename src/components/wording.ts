@@ -4,6 +4,7 @@ import type {
   EliminationReason,
   Format,
   GameSummary,
+  Profile,
 } from '../game/types';
 import type {RecordProblem} from '../services/storage/records';
 import type {IconName} from './Icon';
@@ -33,6 +34,11 @@ export const PROBLEM_DETAILS: Record<RecordProblem, string> = {
   newer:
     'The data was saved by a newer version of Tallyward, and has been kept. Update the app.',
 };
+
+export const NEEDS_CONNECTION = 'Search needs a connection';
+
+export const artCredit = ({artist}: Profile): string =>
+  `${artist ? `Art: ${artist}` : 'Art'} © Wizards of the Coast`;
 
 const DISPLAY_CAP = 9999;
 

@@ -1,5 +1,7 @@
 import type {Device} from '../types/device';
-import {clearImageCache} from './CachedImage';
+import CachedImage, {clearImageCache} from './CachedImage';
+import {isOnline} from './connectivity';
+import Gradient from './Gradient';
 import {hapticTick} from './haptics';
 import {setKeepAwake} from './keepAwake';
 import {randomBytes} from './random';
@@ -9,9 +11,14 @@ import {cardStorage, gameStorage} from './storage';
 export const phone: Device = {
   gameStorage,
   cardStorage,
+  fetch: (url, init) => fetch(url, init),
+  isOnline,
   clearImageCache,
   loadRulebook,
+  loadCamera: async () => (await import('./camera')).camera,
   hapticTick,
   setKeepAwake,
   randomBytes,
+  CachedImage,
+  Gradient,
 };

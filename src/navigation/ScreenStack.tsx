@@ -33,6 +33,11 @@ const PartScreen = onFirstUse(() => import('../screens/rulebook/PartScreen'));
 const PreferencesScreen = onFirstUse(
   () => import('../screens/settings/PreferencesScreen'),
 );
+const CardFinderScreen = onFirstUse(
+  () => import('../screens/cards/CardFinderScreen'),
+);
+const CardScreen = onFirstUse(() => import('../screens/cards/CardScreen'));
+const ScanScreen = onFirstUse(() => import('../screens/scan/ScanScreen'));
 
 const titled = ({route}: {route: {params: {title: string}}}) => ({
   title: route.params.title,
@@ -99,6 +104,15 @@ const ScreenStack = ({navigationRef}: ScreenStackProps) => (
       />
       <Stack.Screen name="RulePart" component={PartScreen} options={titled} />
       <Stack.Screen name="Settings" component={PreferencesScreen} />
+      <Stack.Screen
+        name="CardFinder"
+        component={CardFinderScreen}
+        options={({route}) => ({
+          title: route.params ? 'Choose artwork' : 'Card search',
+        })}
+      />
+      <Stack.Screen name="Card" component={CardScreen} />
+      <Stack.Screen name="Scan" component={ScanScreen} />
     </Stack.Navigator>
   </NavigationContainer>
 );

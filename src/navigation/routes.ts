@@ -1,4 +1,5 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {CardRef} from '../state/cards';
 
 export type Routes = {
   Home: undefined;
@@ -11,6 +12,10 @@ export type Routes = {
   RuleChapter: {number: string; title: string};
   RulePart: {id: string; title: string; passageIndex?: number};
   Settings: undefined;
+  /** `pickFor` is the player who is choosing artwork. */
+  CardFinder: {pickFor: string} | undefined;
+  Card: {ref: CardRef; pickFor?: string};
+  Scan: undefined;
 };
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<

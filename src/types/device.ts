@@ -1,4 +1,17 @@
+import type {ComponentType} from 'react';
+import type {Camera} from './camera';
 import type {Rulebook} from './rulebook';
+
+export interface CachedImageProps {
+  uri: string;
+  fit: 'cover' | 'contain';
+  onError: () => void;
+}
+
+export interface GradientProps {
+  /** From top to bottom. */
+  colors: string[];
+}
 
 export interface KeyValueStorage {
   getMany(keys: string[]): Promise<Record<string, string | null>>;
@@ -13,9 +26,19 @@ export interface KeyValueStorage {
 export interface Device {
   gameStorage: KeyValueStorage;
   cardStorage: KeyValueStorage;
+  fetch(
+    url: string,
+    init: {headers: Record<string, string>; signal: AbortSignal},
+  ): Promise<Response>;
+  isOnline(): Promise<boolean>;
   clearImageCache(): Promise<void>;
+  loadCamera(): Promise<Camera>;
   loadRulebook(): Promise<Rulebook>;
   hapticTick(): void;
   setKeepAwake(on: boolean): void;
   randomBytes(count: number): Uint8Array;
+  /** Fills its parent. */
+  CachedImage: ComponentType<CachedImageProps>;
+  /** Fills its parent. */
+  Gradient: ComponentType<GradientProps>;
 }

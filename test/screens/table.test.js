@@ -1,11 +1,13 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
-import {AppState, StyleSheet} from 'react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {StyleSheet} from 'react-native';
 import {memoryStorage} from '../support/memoryStorage';
 import {
   activate,
+  goBack,
   lives,
   pass,
   renderApp,
+  setAppState,
   startGame,
 } from '../support/renderApp';
 import {longGame, storedGames} from '../support/sampleGames';
@@ -105,16 +107,10 @@ test('a tenth digit and a twenty-first letter are refused, and nothing is lost',
 
 test('the screen is awake at each return to the Table, and not after the end', async () => {
   const {setKeepAwake} = await startGame();
-  const back = () =>
-    act(() =>
-      screen
-        .UNSAFE_getAllByType('RNSScreen')
-        .at(-1)
-        .props.onDismissed({nativeEvent: {dismissCount: 1}}),
-    );
   const trips = [
+    () => activate('table-menu', 'menu-dice').then(goBack),
     () => activate('table-menu', 'menu-reset', 'confirm-yes'),
-    () => activate('table-menu', 'menu-history').then(back),
+    () => activate('table-menu', 'menu-history').then(goBack),
     () => activate('open-sheet-0', 'sheet-close'),
   ];
   for (const trip of trips) {
@@ -138,11 +134,7 @@ test('panels keep clear of the notch and the home bar', async () => {
 test('going to the background saves at once', async () => {
   const {gameStorage} = await startGame();
   fireEvent(screen.getByTestId('minus-0'), 'accessibilityAction');
-  await act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener('background'),
-    ),
-  );
+  await setAppState('background');
   expect(Object.values(gameStorage.data).join()).toContain('"after":39');
 });
 

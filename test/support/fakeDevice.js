@@ -1,14 +1,19 @@
 import {randomBytes} from 'node:crypto';
+import {answerAsScryfall} from '../../dev/cards/sampleService';
 import {SAMPLE_RULEBOOK} from '../../dev/sampleRulebook';
 import {memoryStorage} from './memoryStorage';
 
 export const fakeDevice = (overrides = {}) => ({
   gameStorage: memoryStorage(),
   cardStorage: memoryStorage(),
+  fetch: jest.fn(async url => answerAsScryfall(url)),
+  isOnline: jest.fn(async () => true),
   clearImageCache: jest.fn(),
   loadRulebook: jest.fn(async () => SAMPLE_RULEBOOK),
   hapticTick: jest.fn(),
   setKeepAwake: jest.fn(),
   randomBytes,
+  CachedImage: 'CachedImage',
+  Gradient: 'Gradient',
   ...overrides,
 });

@@ -1,4 +1,5 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {AppState} from 'react-native';
 import App from '../../App';
 import {fakeDevice} from './fakeDevice';
 
@@ -12,6 +13,8 @@ export const pass = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 /** Renders the whole app as a phone would, on a fake clock. */
 export const renderApp = async overrides => {
   jest.useFakeTimers();
+  AppState.currentState = 'active';
+  AppState.addEventListener.mockClear();
   const device = fakeDevice(overrides);
   render(<App device={device} />);
   fireEvent(screen.UNSAFE_getByType('RNCSafeAreaProvider'), 'insetsChange', {
@@ -40,6 +43,21 @@ export const activate = async (...targets) => {
     await pass(10);
   }
 };
+
+export const goBack = async () => {
+  fireEvent(screen.UNSAFE_getAllByType('RNSScreen').at(-1), 'dismissed', {
+    nativeEvent: {dismissCount: 1},
+  });
+  await pass(10);
+};
+
+export const setAppState = state =>
+  act(async () => {
+    AppState.currentState = state;
+    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
+      listener(state),
+    );
+  });
 
 export const startGame = async overrides => {
   const device = await renderApp(overrides);

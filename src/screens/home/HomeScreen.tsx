@@ -10,6 +10,20 @@ import TallyMark from './TallyMark';
 
 const ENTRIES = [
   {
+    route: 'CardFinder',
+    testID: 'home-search',
+    icon: 'magnify',
+    title: 'Card search',
+    subtitle: 'Card text and rulings',
+  },
+  {
+    route: 'Scan',
+    testID: 'home-scan',
+    icon: 'line-scan',
+    title: 'Scan',
+    subtitle: 'Look up by camera',
+  },
+  {
     route: 'Rulebook',
     testID: 'home-rulebook',
     icon: 'book-open-variant',

@@ -65,6 +65,11 @@ const TableScreen = ({navigation}: RouteProps<'Table'>) => {
     navigation.navigate(destination, undefined, {pop: true});
   };
 
+  const chooseArtwork = (playerId: string) => {
+    close();
+    navigation.navigate('CardFinder', {pickFor: playerId});
+  };
+
   useKeepAwake(!finished);
   useBackAction(!finished, covered ? close : openMenu);
   useEffect(() => {
@@ -90,6 +95,7 @@ const TableScreen = ({navigation}: RouteProps<'Table'>) => {
           seat={overlay}
           place={seating.seats[overlay]}
           area={area}
+          onChooseArtwork={chooseArtwork}
           onClose={close}
         />
       )}

@@ -1,11 +1,13 @@
-import {memo} from 'react';
+import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {placeStyle, seenSize} from '../../../components/seating';
 import type {Place} from '../../../components/seating';
 import HoldArea from '../../../components/touch/HoldArea';
+import {artCredit} from '../../../components/wording';
 import type {Player} from '../../../game/types';
-import {colors} from '../../../theme';
+import {colors, radius} from '../../../theme';
 import {useGaugeSteps} from '../useGaugeSteps';
+import Artwork from './Artwork';
 import OutVeil from './OutVeil';
 import PanelFace from './PanelFace';
 import SheetButton from './SheetButton';
@@ -17,7 +19,9 @@ interface PanelProps {
 }
 
 const Panel = ({player, place, onOpenSheet}: PanelProps) => {
-  const {id, seat, name, color} = player;
+  const {id, seat, name, color, artUrl} = player;
+  const [failedUrl, setFailedUrl] = useState<string>();
+  const showsArt = artUrl !== undefined && artUrl !== failedUrl;
   const size = seenSize(place);
   const target = useGaugeSteps({type: 'life', playerId: id});
   const half = {target, width: size.width, height: size.height / 2};
@@ -25,6 +29,13 @@ const Panel = ({player, place, onOpenSheet}: PanelProps) => {
     <View
       testID={`panel-${seat}`}
       style={[placeStyle(place), styles.panel, {backgroundColor: color}]}>
+      {showsArt && (
+        <Artwork
+          uri={artUrl}
+          color={color}
+          onError={() => setFailedUrl(artUrl)}
+        />
+      )}
       <OutVeil playerId={id} />
       <HoldArea
         {...half}
@@ -39,7 +50,11 @@ const Panel = ({player, place, onOpenSheet}: PanelProps) => {
         direction={-1}
         style={styles.lower}
       />
-      <PanelFace player={player} size={size} />
+      <PanelFace
+        player={player}
+        size={size}
+        credit={showsArt ? artCredit(player) : undefined}
+      />
       <SheetButton
         player={player}
         panel={size}
@@ -50,7 +65,7 @@ const Panel = ({player, place, onOpenSheet}: PanelProps) => {
 };
 
 const styles = StyleSheet.create({
-  panel: {borderRadius: 16, overflow: 'hidden'},
+  panel: {borderRadius: radius.panel, overflow: 'hidden'},
   lower: {backgroundColor: colors.shade},
 });
 

@@ -1,16 +1,15 @@
 import {StyleSheet, View} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
 import type {Size} from '../../../components/seating';
-import {fitText} from '../../../components/textFit';
 import {threatsTo} from '../../../game/commanders';
 import {eliminationReason} from '../../../game/elimination';
 import {COUNTERS} from '../../../game/types';
 import type {Player} from '../../../game/types';
 import {usePlayers, useSession} from '../../../state/hooks';
 import {colors, common} from '../../../theme';
-import FittedText from '../FittedText';
 import FloatingDelta from './FloatingDelta';
 import LifeTotal from './LifeTotal';
+import PanelLine from './PanelLine';
 import {planPanel} from './panelPlan';
 import {panelStyles} from './panelStyles';
 import Readouts from './Readouts';
@@ -19,12 +18,11 @@ import StatusLine from './StatusLine';
 interface PanelFaceProps {
   player: Player;
   size: Size;
+  credit?: string;
 }
 
-const LEAST_NAME_SIZE = 9;
-
 /** All that a panel shows. It takes no touches, and a change of life alone does not redraw it. */
-const PanelFace = ({player, size}: PanelFaceProps) => {
+const PanelFace = ({player, size, credit}: PanelFaceProps) => {
   const {id, seat, name} = player;
   const players = usePlayers();
   const {reason, ...tally} = useSession(
@@ -44,24 +42,26 @@ const PanelFace = ({player, size}: PanelFaceProps) => {
   const plan = planPanel(size, {
     chipCount: hits.length + counters.length,
     hasStatus,
-    hasCredit: !!player.artUrl,
+    hasCredit: !!credit,
   });
-  const nameSize = Math.max(
-    LEAST_NAME_SIZE,
-    fitText(name, plan.name.width, plan.name.height * 0.8),
-  );
   const [long, thin] = [plan.markSize, plan.markSize / 7];
 
   return (
     <View style={common.overlay}>
-      <View style={[panelStyles.placed, styles.name, plan.name]}>
-        <FittedText
-          testID={`name-${seat}`}
-          numberOfLines={1}
-          style={{fontSize: nameSize}}>
-          {name}
-        </FittedText>
-      </View>
+      <PanelLine
+        testID={`name-${seat}`}
+        text={name}
+        box={plan.name}
+        leastSize={9}
+      />
+      {!!credit && (
+        <PanelLine
+          testID={`credit-${seat}`}
+          text={credit}
+          box={plan.credit}
+          leastSize={6}
+        />
+      )}
       {hasStatus && (
         <StatusLine
           seat={seat}
@@ -98,7 +98,6 @@ const PanelFace = ({player, size}: PanelFaceProps) => {
 };
 
 const styles = StyleSheet.create({
-  name: {justifyContent: 'center'},
   mark: {opacity: 0.65},
   stroke: {
     position: 'absolute',

@@ -113,7 +113,7 @@ export const planPanel = (panel: Size, contents: PanelContents): PanelPlan => {
   const shared = {
     name: between(side, edge, buttonLeft, nameBottom),
     status: between(side, nameBottom, buttonLeft, headerBottom),
-    credit: between(side, creditTop, right, height - edge / 2),
+    credit: between(side, creditTop, right, height - edge),
     chips,
     markSize: 14 * scale,
   };

@@ -16,12 +16,19 @@ interface PlayerSheetProps {
   seat: number;
   place: Place;
   area: Box;
+  onChooseArtwork: (playerId: string) => void;
   onClose: () => void;
 }
 
 const TABS = {game: 'Game', player: 'Player'};
 
-const PlayerSheet = ({seat, place, area, onClose}: PlayerSheetProps) => {
+const PlayerSheet = ({
+  seat,
+  place,
+  area,
+  onChooseArtwork,
+  onClose,
+}: PlayerSheetProps) => {
   const players = usePlayers();
   const player = players[seat];
   const life = useSession(({table}) => table[player.id].life);
@@ -80,7 +87,12 @@ const PlayerSheet = ({seat, place, area, onClose}: PlayerSheetProps) => {
               onClose={onClose}
             />
           ) : (
-            <PlayerTab player={player} wide={wide} onTyping={setTyping} />
+            <PlayerTab
+              player={player}
+              wide={wide}
+              onTyping={setTyping}
+              onChooseArtwork={() => onChooseArtwork(player.id)}
+            />
           )}
         </>
       )}

@@ -1,25 +1,28 @@
 import {StyleSheet} from 'react-native';
 import Button from '../../../components/Button';
-import Grid from '../../../components/Grid';
 import Group from '../../../components/Group';
-import Icon from '../../../components/Icon';
 import NameField from '../../../components/NameField';
 import SwitchRow from '../../../components/SwitchRow';
-import Tappable from '../../../components/Tappable';
-import {PLAYER_COLORS} from '../../../game/colors';
 import {secondCommanderHasHit} from '../../../game/commanders';
 import type {Player, Profile} from '../../../game/types';
 import {useSession, useStores} from '../../../state/hooks';
-import {colors, common, radius, space} from '../../../theme';
+import {space} from '../../../theme';
+import BackgroundOptions from './BackgroundOptions';
 import SheetBody from './SheetBody';
 
 interface PlayerTabProps {
   player: Player;
   wide: boolean;
   onTyping: (typing: boolean) => void;
+  onChooseArtwork: () => void;
 }
 
-const PlayerTab = ({player, wide, onTyping}: PlayerTabProps) => {
+const PlayerTab = ({
+  player,
+  wide,
+  onTyping,
+  onChooseArtwork,
+}: PlayerTabProps) => {
   const {games} = useStores();
   const playerId = player.id;
   const {conceded, cantLose} = useSession(({table}) => table[playerId]);
@@ -78,31 +81,17 @@ const PlayerTab = ({player, wide, onTyping}: PlayerTabProps) => {
           onSubmitEditing={() => onTyping(false)}
         />
       </Group>
-      <Group label="Background">
-        <Grid columns={6}>
-          {PLAYER_COLORS.map(({name, hex}, index) => (
-            <Tappable
-              key={hex}
-              testID={`colour-${index}`}
-              role="radio"
-              aria-label={name}
-              aria-checked={hex === player.color}
-              onPress={() => edit({color: hex})}
-              style={[common.centre, styles.swatch, {backgroundColor: hex}]}>
-              {hex === player.color && (
-                <Icon name="check-bold" color={colors.onPlayer} />
-              )}
-            </Tappable>
-          ))}
-        </Grid>
-      </Group>
+      <BackgroundOptions
+        profile={player}
+        onEdit={edit}
+        onChooseArtwork={onChooseArtwork}
+      />
     </SheetBody>
   );
 };
 
 const styles = StyleSheet.create({
   option: {paddingHorizontal: space.xs, paddingVertical: space.xs},
-  swatch: {borderRadius: radius.control},
 });
 
 export default PlayerTab;

@@ -1,0 +1,18 @@
+import type {CachedImageProps, GradientProps} from '../src/types/device';
+
+export const CachedImage = ({uri, fit, onError}: CachedImageProps) => (
+  <img
+    alt=""
+    className="fill"
+    src={uri}
+    onError={onError}
+    style={{objectFit: fit}}
+  />
+);
+
+export const Gradient = ({colors}: GradientProps) => (
+  <div
+    className="fill"
+    style={{background: `linear-gradient(${colors.join()})`}}
+  />
+);

@@ -1,0 +1,123 @@
+import {Fragment} from 'react';
+import {StyleSheet, Text, View} from 'react-native';
+import Button from '../../components/Button';
+import Footer from '../../components/Footer';
+import Group from '../../components/Group';
+import List from '../../components/List';
+import Loading from '../../components/Loading';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import WaitingNotice from '../../components/WaitingNotice';
+import type {RouteProps} from '../../navigation/routes';
+import {useCard} from '../../state/cards';
+import {useStores} from '../../state/hooks';
+import {common, space, type} from '../../theme';
+import type {CardFace} from '../../types/card';
+import CardPicture from './CardPicture';
+import FaceText from './FaceText';
+import Legalities from './Legalities';
+import LookUpFailure from './LookUpFailure';
+import Rulings from './Rulings';
+
+const CardScreen = ({navigation, route}: RouteProps<'Card'>) => {
+  const {ref, pickFor} = route.params;
+  const {games} = useStores();
+  const {data: card, error, refetch} = useCard(ref);
+  if (!card) {
+    return (
+      <Screen>
+        <WaitingNotice />
+        {error ? (
+          <LookUpFailure error={error} onRetry={refetch} />
+        ) : (
+          <Loading />
+        )}
+      </Screen>
+    );
+  }
+
+  const pick = (playerId: string, {imageArtCrop, artist}: CardFace) => {
+    games.dispatch({
+      kind: 'profile',
+      playerId,
+      changes: {artCardId: card.id, artUrl: imageArtCrop, artist},
+    });
+    navigation.popTo('Table');
+  };
+  const [front] = card.faces;
+
+  const details = (
+    <View style={styles.details}>
+      {card.faces.map((face, index) => (
+        <Fragment key={index}>
+          {!!face.imageNormal && (
+            <CardPicture uri={face.imageNormal} style={styles.picture} />
+          )}
+          <FaceText face={face} />
+          {!!pickFor && face !== front && !!face.imageArtCrop && (
+            <Button
+              label="Use this side’s artwork"
+              onPress={() => pick(pickFor, face)}
+            />
+          )}
+        </Fragment>
+      ))}
+      <Legalities legalities={card.legalities} />
+      <Group label="Rulings">
+        <Rulings cardId={card.id} />
+      </Group>
+      <Group label="Related cards">
+        {card.related.length === 0 && (
+          <Text style={type.caption}>No other card is linked to this one.</Text>
+        )}
+      </Group>
+    </View>
+  );
+
+  return (
+    <Screen>
+      <WaitingNotice />
+      <List
+        data={card.related}
+        keyExtractor={(_, index) => String(index)}
+        ListHeaderComponent={details}
+        renderItem={({item: {id, name, typeLine}}) => (
+          <Row
+            testID="related-card"
+            title={name}
+            subtitle={typeLine}
+            onPress={() => navigation.push('Card', {ref: {id}, pickFor})}
+            style={common.ruled}
+          />
+        )}
+      />
+      {!!pickFor && (
+        <Footer>
+          <Button
+            testID="use-as-background"
+            tone="primary"
+            icon="image"
+            label={
+              front.imageArtCrop
+                ? 'Use as background'
+                : 'This card has no artwork'
+            }
+            disabled={!front.imageArtCrop}
+            onPress={() => pick(pickFor, front)}
+          />
+        </Footer>
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  details: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    gap: space.xl,
+  },
+  picture: {width: '86%', maxWidth: 340, alignSelf: 'center', borderRadius: 14},
+});
+
+export default CardScreen;

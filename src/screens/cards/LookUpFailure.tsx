@@ -1,0 +1,42 @@
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import {NEEDS_CONNECTION} from '../../components/wording';
+import {failureOf} from '../../services/cards/cardError';
+
+export interface LookUpFailureProps {
+  error: Error;
+  onRetry: () => void;
+}
+
+const LookUpFailure = ({error, onRetry}: LookUpFailureProps) => {
+  switch (failureOf(error)) {
+    case 'notFound':
+      return (
+        <EmptyState
+          icon="magnify-close"
+          title="No cards found"
+          detail="Check the spelling, or try fewer words."
+        />
+      );
+    case 'refused':
+      return (
+        <EmptyState
+          icon="alert-circle-outline"
+          title="That search can’t be run"
+          detail={error.message}
+        />
+      );
+    case 'unavailable':
+      return (
+        <EmptyState icon="wifi-off" title={NEEDS_CONNECTION}>
+          <Button
+            testID="search-retry"
+            label="Try again"
+            onPress={() => onRetry()}
+          />
+        </EmptyState>
+      );
+  }
+};
+
+export default LookUpFailure;

@@ -1,0 +1,60 @@
+import {useEffect, useState} from 'react';
+import {View} from 'react-native';
+import Page from '../../components/Page';
+import {failureOf} from '../../services/cards/cardError';
+import {useCardLibrary, useSuggestions} from '../../state/cards';
+import type {CardRef} from '../../state/cards';
+import FailedSearch from './FailedSearch';
+import TextRow from './TextRow';
+
+interface SuggestionsProps {
+  query: string;
+  onSearch: () => void;
+  onOpen: (ref: CardRef) => void;
+}
+
+const DEBOUNCE_MS = 300;
+
+const Suggestions = ({query, onSearch, onOpen}: SuggestionsProps) => {
+  const {recentSearches} = useCardLibrary();
+  const [settled, setSettled] = useState('');
+  const {data, error, refetch} = useSuggestions(settled);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(query), DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [query]);
+
+  // By name, since a search would read the colons, quotes and brackets in one as syntax.
+  const open = (name: string) => {
+    recentSearches.add([{query: settled, at: Date.now()}]);
+    onOpen({name});
+  };
+
+  if (error && failureOf(error) !== 'notFound') {
+    return <FailedSearch error={error} onRetry={refetch} onOpen={onOpen} />;
+  }
+  return (
+    <Page>
+      <View>
+        <TextRow
+          testID="search-submit"
+          icon="magnify"
+          text={`Search for “${query}”`}
+          onPress={onSearch}
+        />
+        {data?.map(name => (
+          <TextRow
+            key={name}
+            testID="card-suggestion"
+            icon="cards-outline"
+            text={name}
+            onPress={() => open(name)}
+          />
+        ))}
+      </View>
+    </Page>
+  );
+};
+
+export default Suggestions;

@@ -1,0 +1,26 @@
+import {useQuery} from '@tanstack/react-query';
+import type {UseQueryResult} from '@tanstack/react-query';
+import {useRef} from 'react';
+import {useStores} from '../../state/hooks';
+import {useQueryTracker} from '../../state/queries';
+import type {Camera, CameraAccess} from '../../types/camera';
+
+/** Asks once, and checks again each time the screen comes back to the front. */
+export const useCameraAccess = (
+  inFront: boolean,
+): UseQueryResult<{camera: Camera; access: CameraAccess}> => {
+  const {device} = useStores();
+  const asked = useRef(false);
+  const queryFn = async () => {
+    const camera = await device.loadCamera();
+    if ((await camera.access()) === 'unasked' && !asked.current) {
+      asked.current = true;
+      await camera.ask();
+    }
+    return {camera, access: await camera.access()};
+  };
+  return useQuery(
+    {queryKey: ['camera'], queryFn, enabled: inFront},
+    useQueryTracker(),
+  );
+};

@@ -1,0 +1,33 @@
+import {StyleSheet, View} from 'react-native';
+import type {Box} from '../../../components/seating';
+import {fitText} from '../../../components/textFit';
+import FittedText from '../FittedText';
+import {panelStyles} from './panelStyles';
+
+interface PanelLineProps {
+  text: string;
+  box: Box;
+  /** Below this size the text is shortened instead. */
+  leastSize: number;
+  testID: string;
+}
+
+const PanelLine = ({text, box, leastSize, testID}: PanelLineProps) => {
+  const fontSize = Math.max(
+    leastSize,
+    fitText(text, box.width, box.height * 0.8),
+  );
+  return (
+    <View style={[panelStyles.placed, styles.line, box]}>
+      <FittedText testID={testID} numberOfLines={1} style={{fontSize}}>
+        {text}
+      </FittedText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  line: {justifyContent: 'center'},
+});
+
+export default PanelLine;

@@ -1,0 +1,74 @@
+import * as v from 'valibot';
+import type {KeyValueStorage} from '../../types/device';
+import {decodeRecord, encodeRecord} from '../storage/records';
+
+const MAX_ENTRIES = 300;
+/** In UTF-8 bytes. */
+const MAX_TOTAL_SIZE = 4_000_000;
+const MAX_ENTRY_SIZE = 900_000;
+
+const INDEX = 'index';
+/** Keys and their sizes, newest first. */
+const IndexSchema = v.array(v.tuple([v.string(), v.number()]));
+
+type Schema<T> = v.GenericSchema<unknown, T>;
+
+/** A capped store for what can be fetched again. Whatever goes wrong is a miss. */
+export interface Cache {
+  get<T>(key: string, schema: Schema<T>): Promise<T | undefined>;
+  put(key: string, value: unknown): void;
+  update<T>(key: string, schema: Schema<T>, change: (value?: T) => T): void;
+}
+
+/** An upper bound: no UTF-16 unit takes more than three bytes. */
+const sizeOf = (text: string): number =>
+  text.length + 2 * text.replace(/[ -~]+/g, '').length;
+
+export const createCache = (storage: KeyValueStorage): Cache => {
+  let queue: Promise<unknown> = Promise.resolve();
+  const inTurn = <T>(task: () => Promise<T>): Promise<T | undefined> => {
+    const result = queue.then(task).catch(() => undefined);
+    queue = result;
+    return result;
+  };
+
+  const read = async <T>(
+    key: string,
+    schema: Schema<T>,
+  ): Promise<T | undefined> =>
+    decodeRecord(schema, (await storage.getMany([key]))[key]).value;
+
+  const write = async (key: string, value: unknown): Promise<void> => {
+    const text = encodeRecord(value);
+    let total = sizeOf(text);
+    if (total > MAX_ENTRY_SIZE) {
+      return;
+    }
+    const kept = new Map([[key, total]]);
+    for (const [other, size] of (await read(INDEX, IndexSchema)) ?? []) {
+      if (
+        other !== key &&
+        kept.size < MAX_ENTRIES &&
+        total + size <= MAX_TOTAL_SIZE
+      ) {
+        kept.set(other, size);
+        total += size;
+      }
+    }
+    // Going by the real keys also clears out what a lost index no longer lists.
+    const evicted = (await storage.getAllKeys()).filter(
+      other => other !== INDEX && !kept.has(other),
+    );
+    if (evicted.length > 0) {
+      await storage.removeMany(evicted);
+    }
+    await storage.setMany({[key]: text, [INDEX]: encodeRecord([...kept])});
+  };
+
+  return {
+    get: (key, schema) => inTurn(() => read(key, schema)),
+    put: (key, value) => inTurn(() => write(key, value)),
+    update: (key, schema, change) =>
+      inTurn(async () => write(key, change(await read(key, schema)))),
+  };
+};

@@ -1,0 +1,106 @@
+import * as v from 'valibot';
+import type {Device} from '../../types/device';
+import {CardError} from './cardError';
+import {CARD_HEADERS} from './headers';
+import {createPacer, sleep} from './pacer';
+import type {Lane} from './pacer';
+
+export interface Network extends Pick<Device, 'fetch' | 'isOnline'> {
+  /** Told when Scryfall has asked us to stop, and when that ends. */
+  onWaiting(waiting: boolean): void;
+}
+
+type Schema<T> = v.GenericSchema<unknown, T>;
+type Request = <T>(
+  url: string,
+  lane: Lane,
+  schema: Schema<T>,
+  signal?: AbortSignal,
+) => Promise<T>;
+
+interface Reply {
+  status: number;
+  body: string;
+}
+
+const TIMEOUT_MS = 10_000;
+const SERVER_FAULT_WAIT_MS = 1000;
+const RATE_LIMIT_WAIT_MS = 30_000;
+/** Timers overflow past this. */
+const LONGEST_WAIT_MS = 2 ** 31 - 1;
+
+const Refusal = v.object({
+  details: v.string(),
+  warnings: v.nullish(v.array(v.string()), []),
+});
+
+const readJson = <T>(schema: Schema<T>, body: string): T => {
+  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), body);
+  if (!result.success) {
+    throw new CardError('unavailable');
+  }
+  return result.output;
+};
+
+/** Retry-After is a number of seconds or a date. */
+const retryAfterMs = (header: string): number => {
+  const ms = /^\d+$/.test(header)
+    ? Number(header) * 1000
+    : Date.parse(header) - Date.now();
+  return ms >= 0 ? Math.min(ms, LONGEST_WAIT_MS) : RATE_LIMIT_WAIT_MS;
+};
+
+/** Sends requests at Scryfall's pace, with its headers, a time-out and one retry. */
+export const createRequester = ({
+  fetch,
+  isOnline,
+  onWaiting,
+}: Network): Request => {
+  const pacer = createPacer(onWaiting);
+
+  const send = async (
+    url: string,
+    lane: Lane,
+    signal?: AbortSignal,
+  ): Promise<Reply> => {
+    if (!(await isOnline())) {
+      throw new CardError('unavailable');
+    }
+    await pacer.turn(lane, signal);
+    // A request that is no longer wanted still runs to its end, since its reply may be a 429.
+    const timeout = new AbortController();
+    const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
+    try {
+      const response = await fetch(url, {
+        headers: CARD_HEADERS,
+        signal: timeout.signal,
+      });
+      if (response.status === 429) {
+        pacer.stopFor(retryAfterMs(response.headers.get('Retry-After') ?? ''));
+      }
+      return {status: response.status, body: await response.text()};
+    } catch {
+      throw new CardError('unavailable');
+    } finally {
+      clearTimeout(timer);
+    }
+  };
+
+  return async (url, lane, schema, signal) => {
+    let reply = await send(url, lane, signal);
+    if (reply.status === 429 || reply.status >= 500) {
+      await sleep(SERVER_FAULT_WAIT_MS);
+      reply = await send(url, lane, signal);
+    }
+    switch (reply.status) {
+      case 200:
+        return readJson(schema, reply.body);
+      case 400: {
+        const {details, warnings} = readJson(Refusal, reply.body);
+        throw new CardError('refused', [details, ...warnings].join('\n'));
+      }
+      default:
+        throw new CardError(reply.status === 404 ? 'notFound' : 'unavailable');
+    }
+  };
+};

@@ -1,0 +1,191 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {FlatList} from 'react-native';
+import {answerAsScryfall} from '../../dev/cards/sampleService';
+import {memoryStorage} from '../support/memoryStorage';
+import {
+  activate,
+  goBack,
+  lives,
+  pass,
+  renderApp,
+  startGame,
+} from '../support/renderApp';
+
+const type = text =>
+  fireEvent.changeText(screen.getByTestId('search-input'), text);
+const search = async text => {
+  type(text);
+  fireEvent(screen.getByTestId('search-input'), 'submitEditing');
+  await pass(600);
+};
+const openSearch = async () => {
+  const device = await renderApp();
+  await activate('home-search');
+  return device;
+};
+const pickArtwork = async () => {
+  await activate('open-sheet-0', 'sheet-tab-player', 'choose-artwork');
+  await search('kettle');
+  await activate('card-result', 'use-as-background');
+};
+const pictures = () => screen.UNSAFE_queryAllByType('CachedImage');
+
+test('suggestions start at 2 characters, 300 ms after the last key', async () => {
+  const {fetch} = await openSearch();
+  for (const [text, pause] of [
+    ['k', 1000],
+    ['ke', 299],
+    ['ket', 299],
+  ]) {
+    type(text);
+    await pass(pause);
+  }
+  expect(fetch).not.toHaveBeenCalled();
+  await pass(1);
+  await pass(10);
+  expect(fetch.mock.calls.map(([url]) => new URL(url).search)).toEqual([
+    '?q=ket',
+  ]);
+  await activate('card-suggestion');
+  await pass(200);
+  await pass(200);
+  expect(screen.getByText(/nothing untaps/)).toBeOnTheScreen();
+  expect(screen.getByTestId('legality-banned')).toHaveTextContent(
+    'BannedLegacy',
+  );
+  expect(screen.getByTestId('legality-restricted')).toHaveTextContent(
+    'RestrictedVintage',
+  );
+});
+
+test('a late reply never replaces a newer one', async () => {
+  const {fetch} = await openSearch();
+  fetch.mockImplementationOnce(
+    url =>
+      new Promise(resolve =>
+        setTimeout(() => resolve(answerAsScryfall(url)), 5000),
+      ),
+  );
+  await search('bolt');
+  await search('puddle');
+  await pass(5000);
+  expect(screen.getByTestId('card-result')).toHaveTextContent(/Puddle Oracle/);
+});
+
+test('results page on scroll', async () => {
+  await openSearch();
+  await search('e');
+  const list = () => screen.UNSAFE_getByType(FlatList);
+  expect(list().props.data).toHaveLength(20);
+  fireEvent(list(), 'endReached');
+  await pass(600);
+  expect(list().props.data).toHaveLength(28);
+});
+
+test('each way a search can fail has its message, and offline the recent cards show', async () => {
+  const {fetch, isOnline} = await openSearch();
+  await search('zzz');
+  expect(screen.getByText('No cards found')).toBeOnTheScreen();
+  fetch.mockResolvedValueOnce(
+    Response.json({details: 'Unclosed parentheses.'}, {status: 400}),
+  );
+  await search('(');
+  expect(screen.getByText('Unclosed parentheses.')).toBeOnTheScreen();
+  fetch.mockResolvedValueOnce(Response.json({}, {status: 429}));
+  await search('kettle');
+  expect(screen.getByText('Waiting for Scryfall')).toBeOnTheScreen();
+  await pass(30_000);
+  isOnline.mockResolvedValueOnce(false);
+  await search('puddle');
+  await pass(10);
+  expect(screen.getByText('Search needs a connection')).toBeOnTheScreen();
+  expect(screen.getByTestId('card-result')).toHaveTextContent(/Kettle Bolt/);
+  fireEvent(screen.getByTestId('search-input'), 'submitEditing');
+  await pass(600);
+  expect(screen.getByTestId('card-result')).toHaveTextContent(/Puddle Oracle/);
+  type('');
+  await pass(10);
+  expect(screen.getAllByTestId('recent-search')).toHaveLength(2);
+});
+
+test('a card shows all its faces, and its related cards without itself', async () => {
+  await openSearch();
+  await search('siege');
+  await activate('card-result');
+  for (const text of ['Defence 5', 'Well-Fed Ogre', 'Power/toughness 5/4']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+  await goBack();
+  await search('boltwright');
+  await activate('card-result');
+  await activate(screen.getByTestId('related-card'));
+  await pass(300);
+  expect(
+    screen.getByRole('heading', {name: 'Wind-Up Beetle'}),
+  ).toBeOnTheScreen();
+});
+
+test('artwork is credited, can be removed, and falls back to the colour', async () => {
+  await startGame();
+  await pickArtwork();
+  expect(screen.getByTestId('credit-0')).toHaveTextContent(
+    'Art: Tallyward © Wizards of the Coast',
+  );
+  await activate(
+    'open-sheet-0',
+    'sheet-tab-player',
+    'remove-artwork',
+    'sheet-close',
+  );
+  expect(pictures()).toHaveLength(0);
+  await pickArtwork();
+  fireEvent(pictures()[0], 'error');
+  expect([pictures().length, screen.queryByTestId('credit-0')]).toEqual([
+    0,
+    null,
+  ]);
+});
+
+test('Clear cache empties the cards and leaves games, settings and artwork', async () => {
+  const {cardStorage, gameStorage, clearImageCache} = await startGame();
+  await pickArtwork();
+  await activate(
+    'table-menu',
+    'menu-home',
+    'home-settings',
+    'settings-haptics',
+  );
+  const before = {...gameStorage.data};
+  expect(cardStorage.data).not.toEqual({});
+  await activate('settings-clear-cache');
+  expect([cardStorage.data, gameStorage.data]).toEqual([{}, before]);
+  expect(clearImageCache).toHaveBeenCalled();
+  expect(screen.getByText('Cache cleared')).toBeOnTheScreen();
+});
+
+test('the card cache makes room when a game cannot be saved', async () => {
+  const cardStorage = memoryStorage({'card:1': 'x'});
+  await startGame({
+    cardStorage,
+    gameStorage: {
+      ...memoryStorage(),
+      setMany: () => Promise.reject(new Error('full')),
+    },
+  });
+  expect(cardStorage.data).toEqual({});
+});
+
+test('a render error gives a recovery screen, with the game intact', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation();
+  await startGame({
+    CachedImage: () => {
+      throw new Error('broken');
+    },
+  });
+  await activate('minus-0', 'table-menu', 'menu-home', 'home-search');
+  await search('bolt');
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  await activate('recover', 'home-resume');
+  expect(lives()).toEqual(['39', '40', '40', '40']);
+  logged.mockRestore();
+});
