@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {AppState, StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -12,20 +12,17 @@ import type {ScreenStackProps} from './src/navigation/ScreenStack';
 import CrashScreen from './src/screens/recovery/CrashScreen';
 import UnreadableScreen from './src/screens/recovery/UnreadableScreen';
 import {StoresContext} from './src/state/hooks';
-import {createStores} from './src/state/stores';
+import type {Stores} from './src/state/stores';
 import {colors} from './src/theme';
-import type {Device} from './src/types/device';
 
 interface AppProps extends ScreenStackProps {
-  device: Device;
+  stores: Stores;
 }
 
-const App = ({device, navigationRef}: AppProps) => {
-  const [stores] = useState(() => createStores(device));
+const App = ({stores, navigationRef}: AppProps) => {
   const phase = useStore(stores.storage, state => state.phase);
 
   useEffect(() => {
-    stores.load();
     const subscription = AppState.addEventListener('change', state => {
       if (state !== 'active') {
         stores.suspend();

@@ -26,6 +26,7 @@ export const colors = {
   shade: 'rgba(0, 0, 0, 0.16)',
   inset: 'rgba(0, 0, 0, 0.5)',
   flash: 'rgba(255, 255, 255, 0.2)',
+  faint: 'rgba(255, 255, 255, 0.65)',
   eliminated: 'rgba(44, 44, 44, 0.95)',
 } as const;
 

@@ -6,7 +6,7 @@ import type {Ref} from 'react';
 import HomeScreen from '../screens/home/HomeScreen';
 import TableScreen from '../screens/table/TableScreen';
 import {colors} from '../theme';
-import {onFirstUse} from './onFirstUse';
+import {onFirstUse} from '../components/onFirstUse';
 import type {Routes} from './routes';
 
 export interface ScreenStackProps {

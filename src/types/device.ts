@@ -22,7 +22,7 @@ export interface KeyValueStorage {
   clear(): Promise<void>;
 }
 
-/** Everything the app needs from what it runs on. An entry point hands it to `<App>`. */
+/** Everything the app needs from what it runs on. An entry point hands it in. */
 export interface Device {
   gameStorage: KeyValueStorage;
   cardStorage: KeyValueStorage;

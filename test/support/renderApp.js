@@ -1,6 +1,7 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import App from '../../App';
+import {createStores} from '../../src/state/stores';
 import {fakeDevice} from './fakeDevice';
 
 const METRICS = {
@@ -16,7 +17,9 @@ export const renderApp = async overrides => {
   AppState.currentState = 'active';
   AppState.addEventListener.mockClear();
   const device = fakeDevice(overrides);
-  render(<App device={device} />);
+  const stores = createStores(device);
+  stores.load();
+  render(<App stores={stores} />);
   fireEvent(screen.UNSAFE_getByType('RNCSafeAreaProvider'), 'insetsChange', {
     nativeEvent: METRICS,
   });

@@ -29,14 +29,18 @@ interface FingerAreaProps extends AreaProps {
 
 type SetLit = (lit: boolean) => void;
 
+interface SurfaceProps extends ViewProps {
+  light: Ref<SetLit>;
+}
+
 const ACTIONS = [{name: 'activate'}];
 
-/** Holds its own state, so that a press redraws nothing else. */
-const Flash = ({ref}: {ref: Ref<SetLit>}) => {
+/** Holds its own flash, so that a press redraws nothing else. */
+const Surface = ({light, style, ...props}: SurfaceProps) => {
   const [lit, setLit] = useState(false);
-  useImperativeHandle(ref, () => setLit, []);
+  useImperativeHandle(light, () => setLit, []);
   return (
-    <View collapsable={false} style={[common.overlay, lit && styles.lit]} />
+    <View collapsable={false} {...props} style={[style, lit && styles.lit]} />
   );
 };
 
@@ -52,10 +56,9 @@ const FingerArea = ({
   onFinger,
   onActivate,
   style,
-  children,
   ...props
 }: FingerAreaProps) => {
-  const flash = useRef<SetLit>(null);
+  const light = useRef<SetLit>(null);
   const target = useRef<FingerTarget>(null);
 
   useLayoutEffect(() => {
@@ -66,31 +69,28 @@ const FingerArea = ({
   }, [width, height, onFinger]);
 
   const gesture = usePanGesture(
-    useMemo(() => trackFingers(target, lit => flash.current?.(lit)), []),
+    useMemo(() => trackFingers(target, lit => light.current?.(lit)), []),
   );
 
   return (
     <GestureDetector
       gesture={gesture}
       touchAction={scrolls ? 'manipulation' : 'none'}>
-      <View
+      <Surface
+        light={light}
         accessible
         role="button"
         aria-label={label}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={onActivate}
-        collapsable={false}
         {...props}
-        style={[common.centre, styles.area, {width, height}, style]}>
-        <Flash ref={flash} />
-        {children}
-      </View>
+        style={[common.centre, {width, height}, style]}
+      />
     </GestureDetector>
   );
 };
 
 const styles = StyleSheet.create({
-  area: {overflow: 'hidden'},
   lit: {backgroundColor: colors.flash},
 });
 

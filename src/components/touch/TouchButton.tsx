@@ -1,3 +1,5 @@
+import {StyleSheet} from 'react-native';
+import {radius} from '../../theme';
 import FingerArea from './FingerArea';
 import type {AreaProps} from './FingerArea';
 
@@ -6,12 +8,17 @@ interface TouchButtonProps extends AreaProps {
 }
 
 /** A button that works while other players' fingers are on the screen. */
-const TouchButton = ({onPress, ...props}: TouchButtonProps) => (
+const TouchButton = ({onPress, style, ...props}: TouchButtonProps) => (
   <FingerArea
     {...props}
     onFinger={() => ({onLift: onPress})}
     onActivate={onPress}
+    style={[styles.button, style]}
   />
 );
+
+const styles = StyleSheet.create({
+  button: {borderRadius: radius.control},
+});
 
 export default TouchButton;

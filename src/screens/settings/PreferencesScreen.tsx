@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {Text, View} from 'react-native';
 import {useStore} from 'zustand';
-import {displayName, version} from '../../../app.json';
+import app from '../../../app.json';
 import FormatChoices from '../../components/FormatChoices';
 import Group from '../../components/Group';
 import Icon from '../../components/Icon';
@@ -72,13 +72,13 @@ const PreferencesScreen = () => {
         <Group label="About">
           <View style={[common.card, common.padded]}>
             <Text style={type.strong}>
-              {displayName} {version}
+              {app.displayName} {app.version}
             </Text>
             <Text style={type.caption}>
-              {displayName} is unofficial Fan Content permitted under the Fan
-              Content Policy. Not approved/endorsed by Wizards. Portions of the
-              materials used are property of Wizards of the Coast. ©Wizards of
-              the Coast LLC.
+              {app.displayName} is unofficial Fan Content permitted under the
+              Fan Content Policy. Not approved/endorsed by Wizards. Portions of
+              the materials used are property of Wizards of the Coast. ©Wizards
+              of the Coast LLC.
             </Text>
             <Text style={type.caption}>
               Card data and images come from Scryfall, which does not endorse

@@ -1,8 +1,5 @@
 import {memo} from 'react';
-import {StyleSheet} from 'react-native';
-import Animated from 'react-native-reanimated';
-import type {CSSAnimationProperties} from 'react-native-reanimated';
-import {useMotion} from '../../components/motion';
+import AfterFirstFrame from '../../components/AfterFirstFrame';
 import type {Seating} from '../../components/seating';
 import {usePlayers} from '../../state/hooks';
 import Panel from './panel/Panel';
@@ -14,26 +11,20 @@ interface BoardProps {
   onOpenMenu: () => void;
 }
 
-const APPEAR: CSSAnimationProperties = {
-  animationName: {from: {opacity: 0.5}, to: {opacity: 1}},
-  animationDuration: 160,
-};
-
-const Board = ({seating, onOpenSheet, onOpenMenu}: BoardProps) => {
-  const players = usePlayers();
-  return (
-    <Animated.View style={[StyleSheet.absoluteFill, useMotion(APPEAR)]}>
-      {players.map(player => (
-        <Panel
-          key={player.id}
-          player={player}
-          place={seating.seats[player.seat]}
-          onOpenSheet={onOpenSheet}
-        />
-      ))}
+const Board = ({seating, onOpenSheet, onOpenMenu}: BoardProps) => (
+  <>
+    {usePlayers().map(player => (
+      <Panel
+        key={player.id}
+        player={player}
+        place={seating.seats[player.seat]}
+        onOpenSheet={onOpenSheet}
+      />
+    ))}
+    <AfterFirstFrame>
       <CentreStrip place={seating.strip} onOpenMenu={onOpenMenu} />
-    </Animated.View>
-  );
-};
+    </AfterFirstFrame>
+  </>
+);
 
 export default memo(Board);

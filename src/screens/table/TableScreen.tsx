@@ -5,6 +5,8 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
+import AfterFirstFrame from '../../components/AfterFirstFrame';
+import {onFirstUse} from '../../components/onFirstUse';
 import {arrangeSeats} from '../../components/seating';
 import type {Box} from '../../components/seating';
 import {findLayout} from '../../game/layouts';
@@ -13,13 +15,10 @@ import {useBackAction} from '../../navigation/useBackAction';
 import {useSession, useStores} from '../../state/hooks';
 import {common} from '../../theme';
 import Board from './Board';
-import GameMenu from './GameMenu';
-import type {MenuDestination} from './GameMenu';
-import ResultView from './ResultView';
-import PlayerSheet from './sheet/PlayerSheet';
+import type {Overlay} from './Overlays';
 
-/** The menu, or the seat whose sheet is open. */
-type Overlay = 'menu' | number;
+// Always mounted, so its code loads just after the Table is first drawn.
+const Overlays = onFirstUse(() => import('./Overlays'));
 
 const useSafeArea = (): Box => {
   const {width, height} = useSafeAreaFrame();
@@ -60,15 +59,6 @@ const TableScreen = ({navigation}: RouteProps<'Table'>) => {
 
   const openMenu = useCallback(() => setOverlay('menu'), []);
   const close = () => setOverlay(undefined);
-  const go = (destination: MenuDestination) => {
-    close();
-    navigation.navigate(destination, undefined, {pop: true});
-  };
-
-  const chooseArtwork = (playerId: string) => {
-    close();
-    navigation.navigate('CardFinder', {pickFor: playerId});
-  };
 
   useKeepAwake(!finished);
   useBackAction(!finished, covered ? close : openMenu);
@@ -88,18 +78,15 @@ const TableScreen = ({navigation}: RouteProps<'Table'>) => {
           onOpenMenu={openMenu}
         />
       </View>
-      {overlay === 'menu' && <GameMenu onGo={go} onClose={close} />}
-      {typeof overlay === 'number' && (
-        <PlayerSheet
-          key={overlay}
-          seat={overlay}
-          place={seating.seats[overlay]}
+      <AfterFirstFrame>
+        <Overlays
+          navigation={navigation}
+          overlay={finished ? 'result' : overlay}
+          seating={seating}
           area={area}
-          onChooseArtwork={chooseArtwork}
           onClose={close}
         />
-      )}
-      {finished && <ResultView onHome={() => go('Home')} />}
+      </AfterFirstFrame>
     </View>
   );
 };

@@ -12,7 +12,7 @@ interface ArtworkProps {
 const Artwork = ({uri, color, onError}: ArtworkProps) => {
   const {CachedImage, Gradient} = useStores().device;
   return (
-    <View aria-hidden style={common.overlay}>
+    <View aria-hidden style={[common.overlay, styles.artwork]}>
       <CachedImage uri={uri} fit="cover" onError={onError} />
       <Gradient colors={artShade} />
       <View style={[common.overlay, styles.ring, {borderColor: color}]} />
@@ -21,6 +21,7 @@ const Artwork = ({uri, color, onError}: ArtworkProps) => {
 };
 
 const styles = StyleSheet.create({
+  artwork: {borderRadius: radius.panel, overflow: 'hidden'},
   ring: {borderWidth: 3, borderRadius: radius.panel},
 });
 

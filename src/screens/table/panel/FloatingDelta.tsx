@@ -1,15 +1,15 @@
-import {memo, useEffect, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated from 'react-native-reanimated';
-import type {CSSTransitionProperties} from 'react-native-reanimated';
+import type {CSSAnimationProperties} from 'react-native-reanimated';
 import {useMotion} from '../../../components/motion';
 import type {Box} from '../../../components/seating';
 import {capped, signed} from '../../../components/wording';
 import {MERGE_WINDOW_MS, lifeSwing} from '../../../game/steps';
 import {useStores} from '../../../state/hooks';
-import {colors, common} from '../../../theme';
+import {colors} from '../../../theme';
 import FittedText from '../FittedText';
-import {figureSize} from './panelPlan';
+import {figureSize, figureLine} from './panelPlan';
 import {panelStyles} from './panelStyles';
 
 interface FloatingDeltaProps {
@@ -18,85 +18,80 @@ interface FloatingDeltaProps {
   testID: string;
 }
 
-const FADE_MS = 200;
-const FADE: CSSTransitionProperties = {
-  transitionProperty: ['opacity', 'transform'],
-  transitionDuration: FADE_MS,
+interface Swing {
+  amount: number;
+  leaving?: boolean;
+}
+
+const LEAVE_MS = 160;
+const LEAVE: CSSAnimationProperties = {
+  animationName: {to: {opacity: 0, transform: [{translateY: -6}]}},
+  animationDuration: LEAVE_MS,
+  animationFillMode: 'forwards',
 };
 
-/** The latest change to a life total, and 0 once it is `lingerMs` old. */
-const useLifeSwing = (playerId: string, lingerMs: number): number => {
+/** The latest change to a life total, for as long as another tap would merge with it. */
+const useLifeSwing = (playerId: string): Swing => {
   const {games} = useStores();
-  const [amount, setAmount] = useState(0);
+  const [swing, setSwing] = useState<Swing>({amount: 0});
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
     const unsubscribe = games.subscribe(({session: now}, {session: was}) => {
-      const swing =
+      const amount =
         was && now && was.game.id === now.game.id
           ? lifeSwing(was, now, playerId)
           : undefined;
-      if (swing !== undefined) {
-        setAmount(swing);
+      if (amount !== undefined) {
+        setSwing({amount});
         clearTimeout(timer);
-        timer = setTimeout(() => setAmount(0), lingerMs);
+        timer = setTimeout(() => {
+          setSwing({amount, leaving: true});
+          timer = setTimeout(() => setSwing({amount: 0}), LEAVE_MS);
+        }, MERGE_WINDOW_MS);
       }
     });
     return () => {
       unsubscribe();
       clearTimeout(timer);
     };
-  }, [games, playerId, lingerMs]);
-  return amount;
+  }, [games, playerId]);
+  return swing;
 };
 
-const Amount = ({playerId, box, testID}: FloatingDeltaProps) => {
-  const amount = useLifeSwing(playerId, MERGE_WINDOW_MS + FADE_MS);
-  const text = amount ? signed(amount, capped) : '';
+/** Plain text while taps come, so that they pay nothing for the animation that ends it. */
+const FloatingDelta = ({playerId, box, testID}: FloatingDeltaProps) => {
+  const {amount, leaving} = useLifeSwing(playerId);
+  const leave = useMotion(LEAVE);
+  if (amount === 0) {
+    return null;
+  }
+  const text = signed(amount, capped);
   // Sized for at least three figures, so that it does not jump at 10.
-  const fontSize = figureSize(text.padEnd(3), box);
-  return (
+  const {fontSize, ...line} = figureLine(box, figureSize(text.padEnd(3), box));
+  const place = [panelStyles.placed, line];
+  const figures = (
     <FittedText
+      aria-hidden
       testID={testID}
       style={[
         panelStyles.figures,
         amount < 0 ? styles.loss : styles.gain,
         {fontSize},
+        !leaving && place,
       ]}>
       {text}
     </FittedText>
   );
+  return leaving ? (
+    <Animated.View style={[place, leave]}>{figures}</Animated.View>
+  ) : (
+    figures
+  );
 };
-
-/** Renders only as a run of taps starts and ends; the taps between redraw just `Amount`. */
-const Float = memo(
-  ({shown, ...props}: FloatingDeltaProps & {shown: boolean}) => {
-    const fade = useMotion(FADE);
-    return (
-      <Animated.View
-        aria-hidden
-        style={[
-          panelStyles.placed,
-          common.centre,
-          props.box,
-          !shown && [styles.gone, fade],
-        ]}>
-        <Amount {...props} />
-      </Animated.View>
-    );
-  },
-);
-
-const FloatingDelta = (props: FloatingDeltaProps) => (
-  <Float
-    {...props}
-    shown={useLifeSwing(props.playerId, MERGE_WINDOW_MS) !== 0}
-  />
-);
 
 const styles = StyleSheet.create({
   gain: {color: colors.gain},
   loss: {color: colors.loss},
-  gone: {opacity: 0, transform: [{translateY: -6}]},
 });
 
 export default FloatingDelta;

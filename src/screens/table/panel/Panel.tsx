@@ -1,5 +1,6 @@
 import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import AfterFirstFrame from '../../../components/AfterFirstFrame';
 import {placeStyle, seenSize} from '../../../components/seating';
 import type {Place} from '../../../components/seating';
 import HoldArea from '../../../components/touch/HoldArea';
@@ -42,6 +43,7 @@ const Panel = ({player, place, onOpenSheet}: PanelProps) => {
         testID={`plus-${seat}`}
         label={`${name}: gain 1 life`}
         direction={1}
+        style={styles.upper}
       />
       <HoldArea
         {...half}
@@ -55,18 +57,29 @@ const Panel = ({player, place, onOpenSheet}: PanelProps) => {
         size={size}
         credit={showsArt ? artCredit(player) : undefined}
       />
-      <SheetButton
-        player={player}
-        panel={size}
-        onPress={() => onOpenSheet(seat)}
-      />
+      <AfterFirstFrame>
+        <SheetButton
+          player={player}
+          panel={size}
+          onPress={() => onOpenSheet(seat)}
+        />
+      </AfterFirstFrame>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  panel: {borderRadius: radius.panel, overflow: 'hidden'},
-  lower: {backgroundColor: colors.shade},
+  // Each layer has its own corners, since clipping the panel would cost on every redraw.
+  panel: {borderRadius: radius.panel},
+  upper: {
+    borderTopLeftRadius: radius.panel,
+    borderTopRightRadius: radius.panel,
+  },
+  lower: {
+    borderBottomLeftRadius: radius.panel,
+    borderBottomRightRadius: radius.panel,
+    backgroundColor: colors.shade,
+  },
 });
 
 export default memo(Panel);

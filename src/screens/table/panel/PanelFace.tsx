@@ -1,16 +1,17 @@
 import {StyleSheet, View} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
-import type {Size} from '../../../components/seating';
+import type {Box, Size} from '../../../components/seating';
 import {threatsTo} from '../../../game/commanders';
 import {eliminationReason} from '../../../game/elimination';
 import {COUNTERS} from '../../../game/types';
 import type {Player} from '../../../game/types';
 import {usePlayers, useSession} from '../../../state/hooks';
 import {colors, common} from '../../../theme';
+import FittedText from '../FittedText';
 import FloatingDelta from './FloatingDelta';
 import LifeTotal from './LifeTotal';
 import PanelLine from './PanelLine';
-import {planPanel} from './panelPlan';
+import {figureLine, planPanel} from './panelPlan';
 import {panelStyles} from './panelStyles';
 import Readouts from './Readouts';
 import StatusLine from './StatusLine';
@@ -44,7 +45,18 @@ const PanelFace = ({player, size, credit}: PanelFaceProps) => {
     hasStatus,
     hasCredit: !!credit,
   });
-  const [long, thin] = [plan.markSize, plan.markSize / 7];
+  const mark = (sign: string, box: Box) => (
+    <FittedText
+      aria-hidden
+      style={[
+        panelStyles.placed,
+        panelStyles.figures,
+        styles.mark,
+        figureLine(box, plan.markSize),
+      ]}>
+      {sign}
+    </FittedText>
+  );
 
   return (
     <View style={common.overlay}>
@@ -70,14 +82,8 @@ const PanelFace = ({player, size, credit}: PanelFaceProps) => {
           cantLose={tally.cantLose}
         />
       )}
-      <View style={[panelStyles.placed, common.centre, styles.mark, plan.plus]}>
-        <View style={[styles.stroke, {width: long, height: thin}]} />
-        <View style={[styles.stroke, {width: thin, height: long}]} />
-      </View>
-      <View
-        style={[panelStyles.placed, common.centre, styles.mark, plan.minus]}>
-        <View style={[styles.stroke, {width: long, height: thin}]} />
-      </View>
+      {mark('+', plan.plus)}
+      {mark('−', plan.minus)}
       <LifeTotal
         testID={`life-${seat}`}
         playerId={id}
@@ -98,12 +104,7 @@ const PanelFace = ({player, size, credit}: PanelFaceProps) => {
 };
 
 const styles = StyleSheet.create({
-  mark: {opacity: 0.65},
-  stroke: {
-    position: 'absolute',
-    borderRadius: 2,
-    backgroundColor: colors.onPlayer,
-  },
+  mark: {color: colors.faint},
 });
 
 export default PanelFace;

@@ -1,4 +1,3 @@
-import {StyleSheet, View} from 'react-native';
 import type {Box} from '../../../components/seating';
 import {fitText} from '../../../components/textFit';
 import FittedText from '../FittedText';
@@ -18,16 +17,13 @@ const PanelLine = ({text, box, leastSize, testID}: PanelLineProps) => {
     fitText(text, box.width, box.height * 0.8),
   );
   return (
-    <View style={[panelStyles.placed, styles.line, box]}>
-      <FittedText testID={testID} numberOfLines={1} style={{fontSize}}>
-        {text}
-      </FittedText>
-    </View>
+    <FittedText
+      testID={testID}
+      numberOfLines={1}
+      style={[panelStyles.placed, {...box, fontSize, lineHeight: box.height}]}>
+      {text}
+    </FittedText>
   );
 };
-
-const styles = StyleSheet.create({
-  line: {justifyContent: 'center'},
-});
 
 export default PanelLine;

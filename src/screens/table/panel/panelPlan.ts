@@ -115,11 +115,11 @@ export const planPanel = (panel: Size, contents: PanelContents): PanelPlan => {
     status: between(side, nameBottom, buttonLeft, headerBottom),
     credit: between(side, creditTop, right, height - edge),
     chips,
-    markSize: 14 * scale,
+    markSize: 30 * scale,
   };
 
   if (height < 240 || height < width * 1.15) {
-    const gutter = side + shared.markSize + edge;
+    const gutter = side + shared.markSize * FIGURE_WIDTH + edge;
     return {
       ...shared,
       plus: between(side, headerBottom, gutter, height / 2),
@@ -155,6 +155,15 @@ export const figureSize = (text: string, room: Size): number =>
       room.width / (text.length * FIGURE_WIDTH),
     ),
   );
+
+/** A line of figures across the middle of a box. */
+export const figureLine = (
+  box: Box,
+  fontSize: number,
+): Box & {fontSize: number} => {
+  const height = FIGURE_HEIGHT * fontSize;
+  return {...box, top: box.top + (box.height - height) / 2, height, fontSize};
+};
 
 /** The life total, as large as its room allows and as near the panel's centre. */
 export const placeLife = (
