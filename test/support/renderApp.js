@@ -41,7 +41,8 @@ export const activate = async (...targets) => {
     } else {
       fireEvent.press(control);
     }
-    // Once for the next screen's code to load, and once for its data.
+    // For the next screen's first frame, then its code, then its data.
+    await pass(20);
     await pass(10);
     await pass(10);
   }
@@ -68,5 +69,7 @@ export const startGame = async overrides => {
   return device;
 };
 
-export const lives = () =>
-  screen.getAllByTestId(/^life-/).map(total => total.props.children);
+const textOf = node =>
+  typeof node === 'string' ? node : node.children.map(textOf).join('');
+
+export const lives = () => screen.getAllByTestId(/^life-/).map(textOf);

@@ -69,7 +69,7 @@ const TableScreen = ({navigation}: RouteProps<'Table'>) => {
   }, [holds, covered]);
 
   return (
-    <View style={common.fill}>
+    <>
       <View aria-hidden={covered} style={common.fill}>
         <Board
           key={gameId}
@@ -87,7 +87,7 @@ const TableScreen = ({navigation}: RouteProps<'Table'>) => {
           onClose={close}
         />
       </AfterFirstFrame>
-    </View>
+    </>
   );
 };
 

@@ -21,7 +21,7 @@ interface ChipProps {
 const Chip = ({box, label, value, warning, testID, children}: ChipProps) => {
   const {width, height} = box;
   const text = capped(value);
-  const fontSize = figureSize(text, {
+  const fontSize = figureSize(text.length, {
     width: width - height * (warning ? 1.32 : 1.12),
     height: height * 0.72,
   });

@@ -1,15 +1,15 @@
-import {useEffect, useState} from 'react';
+import {createContext, memo, useContext, useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated from 'react-native-reanimated';
-import type {CSSAnimationProperties} from 'react-native-reanimated';
+import type {CSSTransitionProperties} from 'react-native-reanimated';
 import {useMotion} from '../../../components/motion';
 import type {Box} from '../../../components/seating';
 import {capped, signed} from '../../../components/wording';
 import {MERGE_WINDOW_MS, lifeSwing} from '../../../game/steps';
 import {useStores} from '../../../state/hooks';
-import {colors} from '../../../theme';
+import {colors, common} from '../../../theme';
 import FittedText from '../FittedText';
-import {figureSize, figureLine} from './panelPlan';
+import {figureSize} from './panelPlan';
 import {panelStyles} from './panelStyles';
 
 interface FloatingDeltaProps {
@@ -24,10 +24,9 @@ interface Swing {
 }
 
 const LEAVE_MS = 160;
-const LEAVE: CSSAnimationProperties = {
-  animationName: {to: {opacity: 0, transform: [{translateY: -6}]}},
-  animationDuration: LEAVE_MS,
-  animationFillMode: 'forwards',
+const LEAVE: CSSTransitionProperties = {
+  transitionProperty: ['opacity', 'transform'],
+  transitionDuration: LEAVE_MS,
 };
 
 /** The latest change to a life total, for as long as another tap would merge with it. */
@@ -58,38 +57,59 @@ const useLifeSwing = (playerId: string): Swing => {
   return swing;
 };
 
-/** Plain text while taps come, so that they pay nothing for the animation that ends it. */
-const FloatingDelta = ({playerId, box, testID}: FloatingDeltaProps) => {
-  const {amount, leaving} = useLifeSwing(playerId);
-  const leave = useMotion(LEAVE);
+const AmountContext = createContext(0);
+
+const Amount = ({box, testID}: FloatingDeltaProps) => {
+  const amount = useContext(AmountContext);
   if (amount === 0) {
     return null;
   }
   const text = signed(amount, capped);
   // Sized for at least three figures, so that it does not jump at 10.
-  const {fontSize, ...line} = figureLine(box, figureSize(text.padEnd(3), box));
-  const place = [panelStyles.placed, line];
-  const figures = (
+  const fontSize = figureSize(Math.max(3, text.length), box);
+  return (
     <FittedText
-      aria-hidden
       testID={testID}
       style={[
         panelStyles.figures,
         amount < 0 ? styles.loss : styles.gain,
         {fontSize},
-        !leaving && place,
       ]}>
       {text}
     </FittedText>
   );
-  return leaving ? (
-    <Animated.View style={[place, leave]}>{figures}</Animated.View>
-  ) : (
-    figures
+};
+
+/** Renders only as a run of taps starts and ends; the taps between redraw just `Amount`. */
+const Float = memo(
+  ({leaving, ...props}: FloatingDeltaProps & {leaving?: boolean}) => {
+    const leave = useMotion(LEAVE);
+    return (
+      <Animated.View
+        aria-hidden
+        style={[
+          panelStyles.placed,
+          common.centre,
+          props.box,
+          leaving && [styles.gone, leave],
+        ]}>
+        <Amount {...props} />
+      </Animated.View>
+    );
+  },
+);
+
+const FloatingDelta = (props: FloatingDeltaProps) => {
+  const {amount, leaving} = useLifeSwing(props.playerId);
+  return (
+    <AmountContext value={amount}>
+      <Float {...props} leaving={leaving} />
+    </AmountContext>
   );
 };
 
 const styles = StyleSheet.create({
+  gone: {opacity: 0, transform: [{translateY: -6}]},
   gain: {color: colors.gain},
   loss: {color: colors.loss},
 });

@@ -13,8 +13,12 @@ interface LifeTotalProps {
   testID: string;
 }
 
+/** Only this renders on a tap, until the total gains or loses a figure. */
+const Figures = ({playerId}: Pick<LifeTotalProps, 'playerId'>) =>
+  useSession(({table}) => capped(table[playerId].life));
+
 const LifeTotal = ({playerId, room, panel, out, testID}: LifeTotalProps) => {
-  const text = capped(useSession(({table}) => table[playerId].life));
+  const length = useSession(({table}) => capped(table[playerId].life).length);
   return (
     <FittedText
       testID={testID}
@@ -22,9 +26,9 @@ const LifeTotal = ({playerId, room, panel, out, testID}: LifeTotalProps) => {
         panelStyles.placed,
         panelStyles.figures,
         out && panelStyles.muted,
-        placeLife(text, room, panel),
+        placeLife(length, room, panel),
       ]}>
-      {text}
+      <Figures playerId={playerId} />
     </FittedText>
   );
 };

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
+import AfterFirstFrame from '../../../components/AfterFirstFrame';
 import type {Box, Size} from '../../../components/seating';
 import {threatsTo} from '../../../game/commanders';
 import {eliminationReason} from '../../../game/elimination';
@@ -91,7 +92,13 @@ const PanelFace = ({player, size, credit}: PanelFaceProps) => {
         panel={size}
         out={!!reason}
       />
-      <FloatingDelta testID={`delta-${seat}`} playerId={id} box={plan.delta} />
+      <AfterFirstFrame>
+        <FloatingDelta
+          testID={`delta-${seat}`}
+          playerId={id}
+          box={plan.delta}
+        />
+      </AfterFirstFrame>
       <Readouts
         seat={seat}
         players={players}

@@ -148,12 +148,9 @@ export const planPanel = (panel: Size, contents: PanelContents): PanelPlan => {
   };
 };
 
-export const figureSize = (text: string, room: Size): number =>
+export const figureSize = (length: number, room: Size): number =>
   Math.floor(
-    Math.min(
-      room.height / FIGURE_HEIGHT,
-      room.width / (text.length * FIGURE_WIDTH),
-    ),
+    Math.min(room.height / FIGURE_HEIGHT, room.width / (length * FIGURE_WIDTH)),
   );
 
 /** A line of figures across the middle of a box. */
@@ -167,13 +164,13 @@ export const figureLine = (
 
 /** The life total, as large as its room allows and as near the panel's centre. */
 export const placeLife = (
-  text: string,
+  length: number,
   room: Box,
   panel: Size,
 ): Box & {fontSize: number} => {
-  const fontSize = figureSize(text, {...room, width: room.width - 2});
+  const fontSize = figureSize(length, {...room, width: room.width - 2});
   // The spare points keep rounding from wrapping the last digit.
-  const width = text.length * FIGURE_WIDTH * fontSize + 2;
+  const width = length * FIGURE_WIDTH * fontSize + 2;
   const height = FIGURE_HEIGHT * fontSize;
   return {
     fontSize,
