@@ -8,7 +8,7 @@
     <meta name="color-scheme" content="dark" />
     <meta name="theme-color" content="#121212" />
     <title>Tallyward</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="../assets/icon.svg" />
     <link rel="stylesheet" href="./preview.css" />
   </head>
   <body>

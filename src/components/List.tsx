@@ -10,6 +10,7 @@ interface ListProps<T> extends FlatListProps<T> {
 const List = <T,>(props: ListProps<T>) => (
   <FlatList
     windowSize={5}
+    automaticallyAdjustKeyboardInsets
     keyboardShouldPersistTaps="handled"
     keyboardDismissMode="on-drag"
     contentContainerStyle={styles.content}

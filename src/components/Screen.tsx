@@ -5,6 +5,7 @@ import {useStore} from 'zustand';
 import {useStores} from '../state/hooks';
 import {space} from '../theme';
 import Notice from './Notice';
+import {useAndroidKeyboard} from './useAndroidKeyboard';
 
 interface ScreenProps {
   /** For a screen with no navigation bar above it. */
@@ -17,14 +18,16 @@ interface ScreenProps {
 /** Keeps content clear of the system's bars, and at a readable width on a tablet. */
 const Screen = ({bare, dialog, children}: ScreenProps) => {
   const {top, bottom} = useSafeAreaInsets();
+  const keyboard = useAndroidKeyboard();
   const saved = useStore(useStores().storage, state => state.saved);
   return (
     <>
       <View
         aria-hidden={!!dialog}
+        collapsable={false}
         style={[
           styles.screen,
-          {paddingBottom: bottom},
+          {paddingBottom: bottom + keyboard},
           bare && {paddingTop: top},
         ]}>
         {!saved && (

@@ -70,7 +70,7 @@ const TableScreen = ({navigation}: RouteProps<'Table'>) => {
 
   return (
     <>
-      <View aria-hidden={covered} style={common.fill}>
+      <View aria-hidden={covered} collapsable={false} style={common.fill}>
         <Board
           key={gameId}
           seating={seating}
