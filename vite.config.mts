@@ -1,4 +1,5 @@
 import {exec} from 'node:child_process';
+import {transformSync} from '@babel/core';
 import react from '@vitejs/plugin-react';
 import {defineConfig} from 'vite';
 import type {Plugin} from 'vite';
@@ -38,6 +39,20 @@ const rulebook: Plugin[] = [
   },
 ];
 
+/** The swipeable row is the only code in the preview that uses worklets. */
+const worklets: Plugin = {
+  name: 'worklets',
+  transform: {
+    filter: {id: /\/ReanimatedSwipeable\/.*\.js$/},
+    handler: (code, filename) =>
+      transformSync(code, {
+        filename,
+        configFile: false,
+        plugins: ['react-native-worklets/plugin'],
+      })?.code,
+  },
+};
+
 // The libraries ship their browser builds as .web.js files.
 const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 const host = '127.0.0.1';
@@ -45,13 +60,13 @@ const host = '127.0.0.1';
 export default defineConfig(({mode}) => ({
   root: 'dev',
   cacheDir: '../node_modules/.vite',
-  plugins: [react(), rulebook],
+  plugins: [react(), worklets, rulebook],
   define: {__DEV__: mode !== 'production', global: 'globalThis'},
   resolve: {
     alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
     extensions,
   },
-  optimizeDeps: {rolldownOptions: {resolve: {extensions}}},
+  optimizeDeps: {rolldownOptions: {resolve: {extensions}, plugins: [worklets]}},
   build: {outDir: '../dist', emptyOutDir: true, chunkSizeWarningLimit: 2000},
   server: {host},
   preview: {host},

@@ -81,7 +81,7 @@ const checkCodegen = (platform: string): void => {
 const checkBundle = (platform: string): void => {
   const bundle = `${OUT}/${platform}.js`;
   reactNative(
-    `bundle --platform ${platform} --dev false --minify false --entry-file index.js --bundle-output ${bundle} --sourcemap-output ${bundle}.map`,
+    `bundle --platform ${platform} --dev false --minify false --entry-file index.js --assets-dest ${OUT}/${platform} --bundle-output ${bundle} --sourcemap-output ${bundle}.map`,
   );
   const sources: string[] = JSON.parse(read(`${bundle}.map`)).sources.map(
     (source: string) => source.replace(`${process.cwd()}/`, ''),

@@ -54,7 +54,6 @@ export const space = {
   lg: 16,
   xl: 20,
   xxl: 24,
-  huge: 32,
 } as const;
 export const radius = {
   control: 8,

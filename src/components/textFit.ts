@@ -9,7 +9,7 @@ const WIDTHS: [RegExp, number][] = [
 ];
 const WIDE = 1.25;
 
-export const textWidth = (text: string): number =>
+const textWidth = (text: string): number =>
   [...text].reduce(
     (sum, character) =>
       sum + (WIDTHS.find(([kind]) => kind.test(character))?.[1] ?? WIDE),

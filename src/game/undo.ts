@@ -1,4 +1,4 @@
-import {newestFirst, replaceEvent} from './log';
+import {newestFirst, playersIn, replaceEvent} from './log';
 import {openSession} from './table';
 import type {GameEvent, Log, Session} from './types';
 
@@ -31,6 +31,22 @@ const redoQueue = (log: Log): GameEvent[] => {
 export const nextRedo = (log: Log): GameEvent | undefined =>
   redoQueue(log).pop();
 
+/** Players whom the event does not name keep the very same tally, so their panels need no redraw. */
+const replayed = (
+  {game, table}: Session,
+  log: Log,
+  event: GameEvent,
+): Session => {
+  const session = openSession({...game, log});
+  const untouched = Object.entries(table).filter(
+    ([id]) => event.type !== 'reset' && !playersIn(event).includes(id),
+  );
+  return {
+    ...session,
+    table: {...session.table, ...Object.fromEntries(untouched)},
+  };
+};
+
 export const undo = (session: Session): Session => {
   const target = nextUndo(session.game.log);
   if (!target) {
@@ -48,7 +64,7 @@ export const undo = (session: Session): Session => {
       (next, event) => replaceEvent(next, {...event, redoable: undefined}),
       marked,
     );
-  return openSession({...session.game, log});
+  return replayed(session, log, target);
 };
 
 export const redo = (session: Session): Session => {
@@ -61,5 +77,5 @@ export const redo = (session: Session): Session => {
     undone: false,
     redoable: undefined,
   });
-  return openSession({...session.game, log});
+  return replayed(session, log, target);
 };

@@ -10,7 +10,7 @@ import {
   setAppState,
   startGame,
 } from '../support/renderApp';
-import {longGame, storedGames} from '../support/sampleGames';
+import {crowdedGame, longGame, storedGames} from '../support/sampleGames';
 
 test('a sheet names who is hit, and the hit lands on them', async () => {
   await startGame();
@@ -129,6 +129,24 @@ test('panels keep clear of the notch and the home bar', async () => {
     .getAllByTestId(/^panel-/)
     .map(panel => StyleSheet.flatten(panel.props.style));
   expect([far.top, near.top + near.height]).toEqual([47, 844 - 34]);
+});
+
+test('the system’s text size scales nothing on a panel, and every control has a name', async () => {
+  await renderApp({
+    gameStorage: memoryStorage(await storedGames([crowdedGame(6, 'sides')])),
+  });
+  await activate('home-resume');
+  const texts = screen.getByTestId('panel-0').findAllByType('Text');
+  expect(new Set(texts.map(text => text.props.allowFontScaling))).toEqual(
+    new Set([false]),
+  );
+  const buttons = screen.getAllByRole('button');
+  expect(
+    buttons.filter(
+      ({props}) => props['aria-label'] && props.onAccessibilityAction,
+    ),
+  ).toHaveLength(21);
+  expect(buttons).toHaveLength(21);
 });
 
 test('going to the background saves at once', async () => {

@@ -55,7 +55,7 @@ const PastGameRow = ({
 
 const styles = StyleSheet.create({
   row: {backgroundColor: colors.ground},
-  delete: {borderRadius: 0, paddingHorizontal: space.lg, pointerEvents: 'auto'},
+  delete: {borderRadius: 0, paddingHorizontal: space.lg},
 });
 
 export default memo(PastGameRow);

@@ -39,13 +39,16 @@ export const createCache = (storage: KeyValueStorage): Cache => {
     decodeRecord(schema, (await storage.getMany([key]))[key]).value;
 
   const write = async (key: string, value: unknown): Promise<void> => {
+    // Reading first also lets the screen draw a reply before it is encoded.
+    const index = (await read(INDEX, IndexSchema)) ?? [];
+    const stored = await storage.getAllKeys();
     const text = encodeRecord(value);
     let total = sizeOf(text);
     if (total > MAX_ENTRY_SIZE) {
       return;
     }
     const kept = new Map([[key, total]]);
-    for (const [other, size] of (await read(INDEX, IndexSchema)) ?? []) {
+    for (const [other, size] of index) {
       if (
         other !== key &&
         kept.size < MAX_ENTRIES &&
@@ -56,9 +59,7 @@ export const createCache = (storage: KeyValueStorage): Cache => {
       }
     }
     // Going by the real keys also clears out what a lost index no longer lists.
-    const evicted = (await storage.getAllKeys()).filter(
-      other => other !== INDEX && !kept.has(other),
-    );
+    const evicted = stored.filter(other => other !== INDEX && !kept.has(other));
     if (evicted.length > 0) {
       await storage.removeMany(evicted);
     }
