@@ -21,8 +21,11 @@ export const passOnBackButton = (
   });
 };
 
-/** A browser follows a touch with a click, which would land on whatever the touch has just opened. */
-export const stopGhostClicks = (): void =>
+const DRAG_DISTANCE = 10;
+
+/** Stops the clicks that a browser adds and a phone does not. */
+export const stopGhostClicks = (): void => {
+  // After a touch on the Table, one would land on whatever the touch has just opened.
   addEventListener('touchend', event => {
     const area = (event.target as Element).closest(
       '[style*="touch-action: none"]',
@@ -31,3 +34,24 @@ export const stopGhostClicks = (): void =>
       event.preventDefault();
     }
   });
+
+  // After a swipe with the mouse, one would open the row that was swiped.
+  let pressedAt = 0;
+  addEventListener('mousedown', event => (pressedAt = event.clientX), true);
+  addEventListener(
+    'click',
+    event => {
+      const row = (event.target as Element).closest(
+        '[style*="touch-action: pan-y"]',
+      );
+      if (
+        row &&
+        event.detail > 0 &&
+        Math.abs(event.clientX - pressedAt) > DRAG_DISTANCE
+      ) {
+        event.stopPropagation();
+      }
+    },
+    true,
+  );
+};

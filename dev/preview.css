@@ -50,6 +50,14 @@ body {
   background: #f5f5f5 !important;
 }
 
+/* React Navigation's browser back button is smaller than a thumb. */
+[aria-label$='back'] {
+  width: 44px;
+  height: 44px;
+  margin: 0 4px !important;
+  justify-content: center;
+}
+
 /* A phone-sized frame on a desktop. */
 @media (min-width: 600px) and (pointer: fine) {
   body {

@@ -181,5 +181,23 @@ test.describe('on a desktop', () => {
     await phone.find('plus-2').press('Enter');
     await expectLives(phone, 39, 35, 41, 40);
     expect((await phone.box('panel-0')).width).toBe(173);
+
+    for (const id of [
+      'table-menu',
+      'menu-end',
+      'end-draw',
+      'result-home',
+      'home-history',
+    ]) {
+      await phone.find(id).click();
+    }
+    const {x, y} = await phone.centre('past-game');
+    const {mouse} = phone.page;
+    await mouse.move(x, y);
+    await mouse.down();
+    await mouse.move(x - 140, y, {steps: 8});
+    await mouse.up();
+    await phone.find('past-game-delete').click();
+    await expect(phone.text('Delete this game?')).toBeVisible();
   });
 });

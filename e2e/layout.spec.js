@@ -22,7 +22,9 @@ const turnOf = locator =>
 const undersizedControls = phone =>
   phone
     .find(
-      phone.page.locator('button, [role=tab], [role=radio], div[role=switch]'),
+      phone.page.locator(
+        'a, button, [role=tab], [role=radio], div[role=switch]',
+      ),
     )
     .evaluateAll(controls =>
       controls
@@ -83,6 +85,24 @@ for (const [width, height] of SIZES) {
           expect(await collisions(phone)).toEqual([]);
           await phone.page.reload();
         }
+      }
+    });
+
+    test('the other screens have thumb-sized controls', async ({phone}) => {
+      for (const screen of [
+        'new-game',
+        'search',
+        'scan',
+        'rulebook',
+        'dice',
+        'history',
+        'settings',
+      ]) {
+        await phone.tap(`home-${screen}`);
+        await expect(phone.find('home-new-game')).toHaveCount(0);
+        await phone.find(phone.page.locator('[data-testid]')).first().waitFor();
+        expect(await undersizedControls(phone)).toEqual([]);
+        await phone.tap(phone.page.getByLabel(/back$/));
       }
     });
 

@@ -27,7 +27,8 @@ const Field = ({label, error, style, ...props}: FieldProps) => (
 );
 
 const styles = StyleSheet.create({
-  field: {gap: space.xs},
+  // The error stands above, where the keyboard cannot cover it.
+  field: {flexDirection: 'column-reverse', gap: space.xs},
   input: {
     minHeight: 48,
     paddingHorizontal: space.md,

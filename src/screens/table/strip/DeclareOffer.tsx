@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.accent,
   },
-  label: {color: colors.onBright, fontSize: 14},
+  label: {color: colors.onBright, fontSize: 13, paddingHorizontal: space.sm},
   large: {fontSize: 18},
 });
 
