@@ -51,8 +51,8 @@ export const createGameStore = (
     if (!session || session === was) {
       return false;
     }
-    archive.save(session.game, was.game);
     store.setState({session});
+    archive.save(session.game, was.game);
     return true;
   };
 

@@ -149,9 +149,11 @@ test('the system’s text size scales nothing on a panel, and every control has 
   expect(buttons).toHaveLength(21);
 });
 
-test('going to the background saves at once', async () => {
+test('going to the background retries a failed save at once', async () => {
   const {gameStorage} = await startGame();
-  fireEvent(screen.getByTestId('minus-0'), 'accessibilityAction');
+  jest.spyOn(gameStorage, 'setMany').mockRejectedValueOnce(new Error('busy'));
+  await activate('minus-0');
+  expect(screen.getByText('Not saved')).toBeOnTheScreen();
   await setAppState('background');
   expect(Object.values(gameStorage.data).join()).toContain('"after":39');
 });

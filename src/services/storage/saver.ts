@@ -30,7 +30,7 @@ export const createSaver = (
 ): Saver => {
   const unsaved = new Map<string, Change>();
   let writing: Promise<void> | undefined;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let retry: ReturnType<typeof setTimeout> | undefined;
 
   const writeBatch = async (): Promise<void> => {
     const batch = [...unsaved];
@@ -53,12 +53,15 @@ export const createSaver = (
   };
 
   const drain = async (): Promise<void> => {
+    clearTimeout(retry);
+    // The rest of this turn's changes join the batch, and React draws them first.
+    await Promise.resolve();
     try {
-      do {
+      while (unsaved.size > 0) {
         await writeBatch();
-      } while (unsaved.size > 0);
+      }
     } catch {
-      flushIn(RETRY_MS);
+      retry = setTimeout(flush, RETRY_MS);
     }
     writing = undefined;
     onResult(unsaved.size === 0);
@@ -71,15 +74,9 @@ export const createSaver = (
     await writing;
   };
 
-  const flushIn = (delay: number): void => {
-    clearTimeout(timer);
-    timer = setTimeout(flush, delay);
-  };
-
   const change = (key: string, text: Change): void => {
     unsaved.set(key, text);
-    // The very next task, so that the touch that caused it is drawn first.
-    flushIn(0);
+    flush();
   };
 
   return {

@@ -1,7 +1,9 @@
-import {createContext, memo, useContext, useEffect, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated from 'react-native-reanimated';
 import type {CSSTransitionProperties} from 'react-native-reanimated';
+import {createStore, useStore} from 'zustand';
+import type {StoreApi} from 'zustand';
 import {useMotion} from '../../../components/motion';
 import type {Box} from '../../../components/seating';
 import {capped, signed} from '../../../components/wording';
@@ -18,21 +20,16 @@ interface FloatingDeltaProps {
   testID: string;
 }
 
-interface Swing {
-  amount: number;
-  leaving?: boolean;
-}
-
-const LEAVE_MS = 160;
-const LEAVE: CSSTransitionProperties = {
-  transitionProperty: ['opacity', 'transform'],
-  transitionDuration: LEAVE_MS,
+const RISE: CSSTransitionProperties = {
+  transitionProperty: 'transform',
+  transitionDuration: 120,
+  transitionTimingFunction: 'ease-out',
 };
 
 /** The latest change to a life total, for as long as another tap would merge with it. */
-const useLifeSwing = (playerId: string): Swing => {
+const useLifeSwing = (playerId: string): StoreApi<number> => {
   const {games} = useStores();
-  const [swing, setSwing] = useState<Swing>({amount: 0});
+  const [swing] = useState(() => createStore(() => 0));
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
     const unsubscribe = games.subscribe(({session: now}, {session: was}) => {
@@ -41,75 +38,56 @@ const useLifeSwing = (playerId: string): Swing => {
           ? lifeSwing(was, now, playerId)
           : undefined;
       if (amount !== undefined) {
-        setSwing({amount});
+        swing.setState(amount);
         clearTimeout(timer);
-        timer = setTimeout(() => {
-          setSwing({amount, leaving: true});
-          timer = setTimeout(() => setSwing({amount: 0}), LEAVE_MS);
-        }, MERGE_WINDOW_MS);
+        timer = setTimeout(() => swing.setState(0), MERGE_WINDOW_MS);
       }
     });
     return () => {
       unsubscribe();
       clearTimeout(timer);
     };
-  }, [games, playerId]);
+  }, [games, playerId, swing]);
   return swing;
 };
 
-const AmountContext = createContext(0);
+const textOf = (amount: number): string =>
+  amount === 0 ? '' : signed(amount, capped);
 
-const Amount = ({box, testID}: FloatingDeltaProps) => {
-  const amount = useContext(AmountContext);
-  if (amount === 0) {
-    return null;
-  }
-  const text = signed(amount, capped);
+/** Only this renders on the taps in the middle of a run. */
+const Figures = ({swing}: {swing: StoreApi<number>}) => useStore(swing, textOf);
+
+const FloatingDelta = ({playerId, box, testID}: FloatingDeltaProps) => {
+  const swing = useLifeSwing(playerId);
+  const sign = useStore(swing, Math.sign);
   // Sized for at least three figures, so that it does not jump at 10.
-  const fontSize = figureSize(Math.max(3, text.length), box);
+  const length = useStore(swing, amount => Math.max(3, textOf(amount).length));
+  const rise = useMotion(RISE);
   return (
-    <FittedText
-      testID={testID}
+    <Animated.View
+      aria-hidden
       style={[
-        panelStyles.figures,
-        amount < 0 ? styles.loss : styles.gain,
-        {fontSize},
+        panelStyles.placed,
+        common.centre,
+        box,
+        sign ? [styles.risen, rise] : styles.sunk,
       ]}>
-      {text}
-    </FittedText>
-  );
-};
-
-/** Renders only as a run of taps starts and ends; the taps between redraw just `Amount`. */
-const Float = memo(
-  ({leaving, ...props}: FloatingDeltaProps & {leaving?: boolean}) => {
-    const leave = useMotion(LEAVE);
-    return (
-      <Animated.View
-        aria-hidden
+      <FittedText
+        testID={testID}
         style={[
-          panelStyles.placed,
-          common.centre,
-          props.box,
-          leaving && [styles.gone, leave],
+          panelStyles.figures,
+          sign > 0 ? styles.gain : styles.loss,
+          {fontSize: figureSize(length, box)},
         ]}>
-        <Amount {...props} />
-      </Animated.View>
-    );
-  },
-);
-
-const FloatingDelta = (props: FloatingDeltaProps) => {
-  const {amount, leaving} = useLifeSwing(props.playerId);
-  return (
-    <AmountContext value={amount}>
-      <Float {...props} leaving={leaving} />
-    </AmountContext>
+        <Figures swing={swing} />
+      </FittedText>
+    </Animated.View>
   );
 };
 
 const styles = StyleSheet.create({
-  gone: {opacity: 0, transform: [{translateY: -6}]},
+  sunk: {transform: [{translateY: 8}]},
+  risen: {transform: [{translateY: 0}]},
   gain: {color: colors.gain},
   loss: {color: colors.loss},
 });
