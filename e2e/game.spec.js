@@ -131,7 +131,9 @@ test('setup refuses a starting life out of range, and remembers the group', asyn
   await phone.tap('home-new-game');
   await expect(phone.find('setup-name-1')).toHaveValue('Émile');
   await expect(phone.find('setup-layout-sides')).toBeChecked();
-  await phone.tap('setup-start');
+  await phone.tap('setup-players-2');
+  await expect(phone.find('setup-layout-facing')).toBeChecked();
+  await phone.tap('setup-players-3', 'setup-start');
   await expect(phone.text('A game is still going')).toBeVisible();
   await phone.tap('confirm-discard');
   await expectLives(phone, 40, 40, 40);

@@ -132,3 +132,28 @@ test('scrolling a turned sheet from a stepper changes nothing', async ({
   await expect(phone.find('damage-2-1-value')).toHaveText('0');
   await expectLives(phone, 40, 40, 40, 40);
 });
+
+for (const [reducedMotion, started] of [
+  ['no-preference', ['transitionrun', 'animationstart']],
+  ['reduce', []],
+]) {
+  test(`the delta and the sheet follow the motion setting: ${reducedMotion}`, async ({
+    phone,
+    page,
+  }) => {
+    await page.emulateMedia({reducedMotion});
+    await phone.relaunch();
+    await phone.tap('home-resume');
+    await phone.box('table-menu');
+    await page.evaluate(() => {
+      window.started = [];
+      for (const type of ['transitionrun', 'animationstart']) {
+        document
+          .getElementById('root')
+          .addEventListener(type, () => window.started.push(type));
+      }
+    });
+    await phone.tap('plus-0', 'open-sheet-0', 'sheet-close');
+    expect(await page.evaluate(() => window.started)).toEqual(started);
+  });
+}

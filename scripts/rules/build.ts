@@ -55,8 +55,11 @@ export const buildRules = async (
     await rename(draft, asset);
     return `Built ${asset}: the rules effective ${book.effectiveDate}.`;
   } catch (error) {
+    const {message, cause} = error as Error;
+    const reason =
+      cause instanceof Error ? `${message} (${cause.message})` : message;
     throw new Error(
-      `Could not build the rulebook from ${file ?? url}: ${(error as Error).message}.\n` +
+      `Could not build the rulebook from ${file ?? url}: ${reason}.\n` +
         'Get the Comprehensive Rules as UTF-8 text from https://magic.wizards.com/rules, then run: RULES_FILE=<path> npm run rules',
     );
   }

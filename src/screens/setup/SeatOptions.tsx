@@ -15,6 +15,13 @@ const SeatOptions = () => {
   const {playerCount, layout, profiles} = useStore(group);
   const layouts = layoutsFor(playerCount);
 
+  // A different number of players starts from its own usual layout.
+  const resize = (count: number) =>
+    group.update({
+      playerCount: count,
+      layout: count === playerCount ? layout : undefined,
+    });
+
   // Artwork and partners belonged to whoever had the seat before.
   const rename = (seat: number, name: string) =>
     group.update({
@@ -34,7 +41,7 @@ const SeatOptions = () => {
               label={String(seat + 1)}
               aria-label={`${seat + 1} playing`}
               selected={playerCount === seat + 1}
-              onPress={() => group.update({playerCount: seat + 1})}
+              onPress={() => resize(seat + 1)}
             />
           ))}
         </Grid>

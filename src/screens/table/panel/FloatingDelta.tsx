@@ -26,6 +26,9 @@ const RISE: CSSTransitionProperties = {
   transitionTimingFunction: 'ease-out',
 };
 
+/** On a phone, Reanimated animates only from a style that had a transition too. */
+const SINK: CSSTransitionProperties = {...RISE, transitionDuration: 0};
+
 /** The latest change to a life total, for as long as another tap would merge with it. */
 const useLifeSwing = (playerId: string): StoreApi<number> => {
   const {games} = useStores();
@@ -62,7 +65,7 @@ const FloatingDelta = ({playerId, box, testID}: FloatingDeltaProps) => {
   const sign = useStore(swing, Math.sign);
   // Sized for at least three figures, so that it does not jump at 10.
   const length = useStore(swing, amount => Math.max(3, textOf(amount).length));
-  const rise = useMotion(RISE);
+  const motion = useMotion(sign ? RISE : SINK);
   return (
     <Animated.View
       aria-hidden
@@ -70,7 +73,8 @@ const FloatingDelta = ({playerId, box, testID}: FloatingDeltaProps) => {
         panelStyles.placed,
         common.centre,
         box,
-        sign ? [styles.risen, rise] : styles.sunk,
+        sign ? styles.risen : styles.sunk,
+        motion,
       ]}>
       <FittedText
         testID={testID}
