@@ -1,6 +1,5 @@
-import Button from './Button';
-import EmptyState from './EmptyState';
 import Loading from './Loading';
+import TryAgain from './TryAgain';
 
 interface AwaitingProps {
   query: {isError: boolean; refetch: () => unknown};
@@ -11,9 +10,7 @@ interface AwaitingProps {
 /** Stands in for data that has not arrived. */
 const Awaiting = ({query, failure}: AwaitingProps) =>
   query.isError ? (
-    <EmptyState icon="alert-circle-outline" title={failure}>
-      <Button label="Try again" onPress={() => query.refetch()} />
-    </EmptyState>
+    <TryAgain title={failure} onRetry={query.refetch} />
   ) : (
     <Loading />
   );

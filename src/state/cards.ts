@@ -65,13 +65,25 @@ export const useSuggestions = (text: string): UseQueryResult<string[]> => {
   );
 };
 
+const searchKey = (query: string): string[] => ['search', query];
+
+/** Runs a search again if it is the one on screen. */
+export const useRetrySearch = (): ((query: string) => void) => {
+  const tracker = useQueryTracker();
+  return query =>
+    tracker.invalidateQueries(
+      {queryKey: searchKey(query)},
+      {cancelRefetch: false},
+    );
+};
+
 export const useResults = (
   query: string,
 ): UseInfiniteQueryResult<ResultPage> => {
   const {source, recentCards, recentSearches} = useCardLibrary();
   return useInfiniteQuery(
     {
-      queryKey: ['search', query],
+      queryKey: searchKey(query),
       initialPageParam: undefined as string | undefined,
       queryFn: async ({pageParam, signal}) => {
         const page = await source.search(query, pageParam, signal);

@@ -80,3 +80,11 @@ test('a device with no camera says so, and offers search', async () => {
   await activate('scan-search');
   expect(screen.getByTestId('search-input')).toBeOnTheScreen();
 });
+
+test('a camera that fails says so, and starts again on request', async () => {
+  await openScan('granted');
+  fireEvent(viewfinder(), 'error');
+  expect(screen.getByText('The camera couldn’t start')).toBeOnTheScreen();
+  await activate(screen.getByText('Try again'));
+  expect(viewfinder()).not.toBeNull();
+});

@@ -5,15 +5,15 @@ import SearchField from '../../components/SearchField';
 import WaitingNotice from '../../components/WaitingNotice';
 import type {RouteProps} from '../../navigation/routes';
 import {straighten} from '../../services/text';
+import {useRetrySearch} from '../../state/cards';
 import type {CardRef} from '../../state/cards';
-import {useQueryTracker} from '../../state/queries';
 import RecentSearches from './RecentSearches';
 import Results from './Results';
 import Suggestions from './Suggestions';
 
 const CardFinderScreen = ({navigation, route}: RouteProps<'CardFinder'>) => {
   const pickFor = route.params?.pickFor;
-  const tracker = useQueryTracker();
+  const retrySearch = useRetrySearch();
   const [{typed, submitted}, setInput] = useState({
     typed: '',
     submitted: false,
@@ -23,11 +23,7 @@ const CardFinderScreen = ({navigation, route}: RouteProps<'CardFinder'>) => {
   const search = (text: string) => {
     Keyboard.dismiss();
     setInput({typed: text, submitted: true});
-    // Searching for the same text again retries it.
-    tracker.invalidateQueries(
-      {queryKey: ['search', straighten(text)]},
-      {cancelRefetch: false},
-    );
+    retrySearch(straighten(text));
   };
   const open = useCallback(
     (ref: CardRef) => {

@@ -1,5 +1,5 @@
-import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
+import TryAgain from '../../components/TryAgain';
 import {NEEDS_CONNECTION} from '../../components/wording';
 import {failureOf} from '../../services/cards/cardError';
 
@@ -28,13 +28,7 @@ const LookUpFailure = ({error, onRetry}: LookUpFailureProps) => {
       );
     case 'unavailable':
       return (
-        <EmptyState icon="wifi-off" title={NEEDS_CONNECTION}>
-          <Button
-            testID="search-retry"
-            label="Try again"
-            onPress={() => onRetry()}
-          />
-        </EmptyState>
+        <TryAgain icon="wifi-off" title={NEEDS_CONNECTION} onRetry={onRetry} />
       );
   }
 };

@@ -21,7 +21,7 @@ const PassageText = ({
     </Text>
     {examples?.map((example, index) => (
       <View key={index} style={styles.example}>
-        <Text selectable style={[type.prose, styles.exampleText]}>
+        <Text selectable style={[type.prose, type.italic, styles.exampleText]}>
           {example}
         </Text>
       </View>
@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     borderLeftWidth: 2,
     borderColor: colors.border,
   },
-  exampleText: {color: colors.textMuted, fontStyle: 'italic'},
+  exampleText: {color: colors.textMuted},
 });
 
 export default memo(PassageText);

@@ -6,6 +6,7 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Footer from '../../components/Footer';
 import Screen from '../../components/Screen';
+import TryAgain from '../../components/TryAgain';
 import WaitingNotice from '../../components/WaitingNotice';
 import type {RouteProps} from '../../navigation/routes';
 import {colors} from '../../theme';
@@ -67,10 +68,7 @@ const ScanScreen = ({navigation}: RouteProps<'Scan'>) => {
     }
     if (broken) {
       return (
-        <Awaiting
-          query={{isError: true, refetch: () => setBroken(false)}}
-          failure={CAMERA_FAILED}
-        />
+        <TryAgain title={CAMERA_FAILED} onRetry={() => setBroken(false)} />
       );
     }
     return (

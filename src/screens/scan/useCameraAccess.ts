@@ -13,11 +13,13 @@ export const useCameraAccess = (
   const asked = useRef(false);
   const queryFn = async () => {
     const camera = await device.loadCamera();
-    if ((await camera.access()) === 'unasked' && !asked.current) {
+    let access = await camera.access();
+    if (access === 'unasked' && !asked.current) {
       asked.current = true;
       await camera.ask();
+      access = await camera.access();
     }
-    return {camera, access: await camera.access()};
+    return {camera, access};
   };
   return useQuery(
     {queryKey: ['camera'], queryFn, enabled: inFront},

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type {KeyValueStorage} from '../../types/device';
+import type {Schema} from '../../types/schema';
 import {decodeRecord, encodeRecord} from '../storage/records';
 
 const MAX_ENTRIES = 300;
@@ -10,8 +11,6 @@ const MAX_ENTRY_SIZE = 900_000;
 const INDEX = 'index';
 /** Keys and their sizes, newest first. */
 const IndexSchema = v.array(v.tuple([v.string(), v.number()]));
-
-type Schema<T> = v.GenericSchema<unknown, T>;
 
 /** A capped store for what can be fetched again. Whatever goes wrong is a miss. */
 export interface Cache {

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import type {Schema} from '../../types/schema';
 import type {CardSource} from '../../types/card';
 import {straighten} from '../text';
 import type {Cache} from './cache';
@@ -17,7 +18,7 @@ export const withCache = (source: CardSource, cache: Cache): CardSource => {
   const through = async <T>(
     kind: string,
     subject: string,
-    schema: v.GenericSchema<unknown, T>,
+    schema: Schema<T>,
     fetchFresh: () => Promise<T>,
   ): Promise<T> => {
     const key = `${kind}:${straighten(subject).toLowerCase()}`;

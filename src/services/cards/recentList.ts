@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import type {Schema} from '../../types/schema';
 import type {Cache} from './cache';
 
 const MAX_RECENT = 20;
@@ -13,7 +14,7 @@ export interface RecentList<T> {
 export const createRecentList = <T>(
   cache: Cache,
   key: string,
-  item: v.GenericSchema<unknown, T>,
+  item: Schema<T>,
   identify: (item: T) => string,
 ): RecentList<T> => {
   const schema = v.array(item);

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type {Device} from '../../types/device';
+import type {Schema} from '../../types/schema';
 import {CardError} from './cardError';
 import {CARD_HEADERS} from './headers';
 import {createPacer, sleep} from './pacer';
@@ -10,7 +11,6 @@ export interface Network extends Pick<Device, 'fetch' | 'isOnline'> {
   onWaiting(waiting: boolean): void;
 }
 
-type Schema<T> = v.GenericSchema<unknown, T>;
 type Request = <T>(
   url: string,
   lane: Lane,

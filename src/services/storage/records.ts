@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import type {Schema} from '../../types/schema';
 
 const FORMAT_VERSION = 1;
 
@@ -17,7 +18,7 @@ export const encodeRecord = (data: unknown): string =>
   JSON.stringify({version: FORMAT_VERSION, data});
 
 export const decodeRecord = <T>(
-  schema: v.GenericSchema<unknown, T>,
+  schema: Schema<T>,
   text: string | null,
 ): Decoded<T> => {
   const envelope = v.safeParse(Envelope, text);

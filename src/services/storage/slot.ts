@@ -1,4 +1,4 @@
-import type {GenericSchema} from 'valibot';
+import type {Schema} from '../../types/schema';
 import {decodeRecord} from './records';
 import type {RecordProblem} from './records';
 import type {Saver} from './saver';
@@ -13,7 +13,7 @@ export interface Slot<T> {
 export const createSlot = <T>(
   saver: Saver,
   key: string,
-  schema: GenericSchema<unknown, T>,
+  schema: Schema<T>,
 ): Slot<T> => {
   let unreadable: string | null = null;
   return {
