@@ -15,7 +15,7 @@ const folders = (...names) =>
 
 const UNSHIPPED = folders('dev', 'test', 'e2e', 'scripts');
 const PHONE = [...PHONE_LIBRARIES, ...folders('native')];
-const VIEWS = folders('screens', 'components', 'navigation');
+const VIEWS = folders('screens', 'components', 'navigation', 'touch');
 
 const forbid = (files, ...groups) => ({
   files,
@@ -41,7 +41,11 @@ module.exports = {
   overrides: [
     forbid(['index.js', 'src/native/**']),
     {...forbid(['App.tsx', 'src/**'], PHONE), excludedFiles: 'src/native/**'},
-    forbid(['src/components/**'], PHONE, folders('screens')),
+    forbid(
+      ['src/{components,seating,touch,wording}/**'],
+      PHONE,
+      folders('screens'),
+    ),
     forbid(['src/state/**'], PHONE, VIEWS),
     forbid(['src/services/**'], PHONE, VIEWS, REACT, folders('state')),
     forbid(['src/game/**'], PHONE, VIEWS, REACT, folders('state', 'services')),

@@ -1,4 +1,5 @@
-import {useEffect} from 'react';
+import {QueryClientProvider} from '@tanstack/react-query';
+import {useEffect, useState} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {AppState, StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -12,6 +13,7 @@ import type {ScreenStackProps} from './src/navigation/ScreenStack';
 import CrashScreen from './src/screens/recovery/CrashScreen';
 import UnreadableScreen from './src/screens/recovery/UnreadableScreen';
 import {StoresContext} from './src/state/hooks';
+import {createQueryClient} from './src/state/queries';
 import type {Stores} from './src/state/stores';
 import {colors} from './src/theme';
 
@@ -21,6 +23,7 @@ interface AppProps extends ScreenStackProps {
 
 const App = ({stores, navigationRef}: AppProps) => {
   const phase = useStore(stores.storage, state => state.phase);
+  const [queries] = useState(createQueryClient);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', state => {
@@ -36,10 +39,14 @@ const App = ({stores, navigationRef}: AppProps) => {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle="light-content" />
         <StoresContext value={stores}>
-          <ErrorBoundary FallbackComponent={CrashScreen}>
-            {phase === 'ready' && <ScreenStack navigationRef={navigationRef} />}
-            {phase === 'unreadable' && <UnreadableScreen />}
-          </ErrorBoundary>
+          <QueryClientProvider client={queries}>
+            <ErrorBoundary FallbackComponent={CrashScreen}>
+              {phase === 'ready' && (
+                <ScreenStack navigationRef={navigationRef} />
+              )}
+              {phase === 'unreadable' && <UnreadableScreen />}
+            </ErrorBoundary>
+          </QueryClientProvider>
         </StoresContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

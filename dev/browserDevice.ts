@@ -1,7 +1,9 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import type {Device} from '../src/types/device';
+import {answerAsScryfall} from './cards/sampleService';
 import {CachedImage, Gradient} from './pictures';
 import {loadRulebook} from './rulebook';
+import {typedCamera} from './typedCamera';
 import {setKeepAwake} from './wakeLock';
 
 const switches = new URLSearchParams(location.search);
@@ -18,14 +20,12 @@ export const browserDevice: Device = {
     ? // A browser sends its own User-Agent.
       (url, {headers: {Accept}, signal}) =>
         fetch(url, {headers: {Accept}, signal})
-    : async url =>
-        (await import('./cards/sampleService')).answerAsScryfall(url),
+    : async url => answerAsScryfall(url),
   isOnline: async () => !live || navigator.onLine,
   // A page cannot empty the browser's image cache.
   clearImageCache: async () => {},
   loadRulebook,
-  loadCamera: async () =>
-    (await import('./typedCamera')).typedCamera(cameraAnswer),
+  loadCamera: async () => typedCamera(cameraAnswer),
   hapticTick: () => navigator.vibrate?.(8),
   setKeepAwake,
   randomBytes: count => crypto.getRandomValues(new Uint8Array(count)),

@@ -1,4 +1,5 @@
 import type {Rulebook} from '../src/types/rulebook';
+import {SAMPLE_RULEBOOK} from './sampleRulebook';
 
 // A glob, because the asset may not exist.
 const [url] = Object.values(
@@ -9,7 +10,8 @@ const [url] = Object.values(
   }),
 );
 
+// Fetched at launch, so that it opens offline as a phone's bundled copy does.
+const asset = url && fetch(url).then(response => response.blob());
+
 export const loadRulebook = async (): Promise<Rulebook> =>
-  url
-    ? (await fetch(url)).json()
-    : (await import('./sampleRulebook')).SAMPLE_RULEBOOK;
+  asset ? JSON.parse(await (await asset).text()) : SAMPLE_RULEBOOK;

@@ -1,4 +1,4 @@
-import {layoutsFor} from '../src/game/layouts';
+import {layoutsFor} from '../src/seating/layouts';
 import {crowdedGame, storedGames} from '../test/support/sampleGames';
 import {expect, expectLives, test} from './support/test';
 

@@ -3,7 +3,7 @@ import {FORMATS} from '../game/types';
 import type {Format} from '../game/types';
 import Choice from './Choice';
 import Grid from './Grid';
-import {FORMAT_NAMES} from './wording';
+import {FORMAT_NAMES} from '../wording/terms';
 
 interface FormatChoicesProps {
   selected: Format;

@@ -3,7 +3,7 @@ import {StyleSheet, Text, View} from 'react-native';
 import {initialOf} from '../game/names';
 import type {Player} from '../game/types';
 import {colors, common, fonts} from '../theme';
-import {fitText} from './textFit';
+import {fitText} from '../wording/textFit';
 
 interface PlayerBadgeProps {
   player: Player;

@@ -3,7 +3,7 @@ import {eliminationReason} from '../game/elimination';
 import type {Session} from '../game/types';
 import {colors, common, space, type} from '../theme';
 import PlayerBadge from './PlayerBadge';
-import {REASON_NAMES} from './wording';
+import {REASON_NAMES} from '../wording/terms';
 
 interface StandingsProps {
   session: Session;

@@ -1,9 +1,9 @@
 import {StyleSheet, Text, View} from 'react-native';
 import {TOUCH, colors, radius, space, type} from '../theme';
 import Icon from './Icon';
-import {fitText} from './textFit';
-import HoldArea from './touch/HoldArea';
-import type {Steppable} from './touch/HoldArea';
+import {fitText} from '../wording/textFit';
+import HoldArea from '../touch/HoldArea';
+import type {Steppable} from '../touch/HoldArea';
 
 interface StepperProps {
   label: string;

@@ -3,41 +3,26 @@ import type {NavigationContainerRef, Theme} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {NativeStackNavigationOptions} from '@react-navigation/native-stack';
 import type {Ref} from 'react';
+import CardFinderScreen from '../screens/cards/CardFinderScreen';
+import CardScreen from '../screens/cards/CardScreen';
+import DiceScreen from '../screens/dice/DiceScreen';
+import HistoryScreen from '../screens/history/HistoryScreen';
+import PastGameScreen from '../screens/history/PastGameScreen';
 import HomeScreen from '../screens/home/HomeScreen';
+import ChapterScreen from '../screens/rulebook/ChapterScreen';
+import PartScreen from '../screens/rulebook/PartScreen';
+import RulebookScreen from '../screens/rulebook/RulebookScreen';
+import ScanScreen from '../screens/scan/ScanScreen';
+import AppSettingsScreen from '../screens/settings/AppSettingsScreen';
+import SetupScreen from '../screens/setup/SetupScreen';
 import TableScreen from '../screens/table/TableScreen';
 import {colors} from '../theme';
-import {onFirstUse} from '../components/onFirstUse';
 import type {Routes} from './routes';
 
 export interface ScreenStackProps {
   /** Lets an entry point pass on a back button that React Native does not hear. */
   navigationRef?: Ref<NavigationContainerRef<Routes>>;
 }
-
-const SetupScreen = onFirstUse(() => import('../screens/setup/SetupScreen'));
-const HistoryScreen = onFirstUse(
-  () => import('../screens/history/HistoryScreen'),
-);
-
-const PastGameScreen = onFirstUse(
-  () => import('../screens/history/PastGameScreen'),
-);
-const DiceScreen = onFirstUse(() => import('../screens/dice/DiceScreen'));
-const RulebookScreen = onFirstUse(
-  () => import('../screens/rulebook/RulebookScreen'),
-);
-const ChapterScreen = onFirstUse(
-  () => import('../screens/rulebook/ChapterScreen'),
-);
-const PartScreen = onFirstUse(() => import('../screens/rulebook/PartScreen'));
-const PreferencesScreen = onFirstUse(
-  () => import('../screens/settings/PreferencesScreen'),
-);
-const CardFinderScreen = onFirstUse(
-  () => import('../screens/cards/CardFinderScreen'),
-);
-const CardScreen = onFirstUse(() => import('../screens/cards/CardScreen'));
-const ScanScreen = onFirstUse(() => import('../screens/scan/ScanScreen'));
 
 const titled = ({route}: {route: {params: {title: string}}}) => ({
   title: route.params.title,
@@ -80,39 +65,47 @@ const ScreenStack = ({navigationRef}: ScreenStackProps) => (
     <Stack.Navigator screenOptions={EVERY_SCREEN}>
       <Stack.Screen
         name="Home"
-        component={HomeScreen}
+        getComponent={() => HomeScreen}
         options={{headerShown: false}}
       />
       <Stack.Screen
         name="Setup"
-        component={SetupScreen}
+        getComponent={() => SetupScreen}
         options={{title: 'New game'}}
       />
-      <Stack.Screen name="Table" component={TableScreen} options={TABLE} />
-      <Stack.Screen name="History" component={HistoryScreen} />
+      <Stack.Screen
+        name="Table"
+        getComponent={() => TableScreen}
+        options={TABLE}
+      />
+      <Stack.Screen name="History" getComponent={() => HistoryScreen} />
       <Stack.Screen
         name="PastGame"
-        component={PastGameScreen}
+        getComponent={() => PastGameScreen}
         options={{title: 'Past game'}}
       />
-      <Stack.Screen name="Dice" component={DiceScreen} />
-      <Stack.Screen name="Rulebook" component={RulebookScreen} />
+      <Stack.Screen name="Dice" getComponent={() => DiceScreen} />
+      <Stack.Screen name="Rulebook" getComponent={() => RulebookScreen} />
       <Stack.Screen
         name="RuleChapter"
-        component={ChapterScreen}
+        getComponent={() => ChapterScreen}
         options={titled}
       />
-      <Stack.Screen name="RulePart" component={PartScreen} options={titled} />
-      <Stack.Screen name="Settings" component={PreferencesScreen} />
+      <Stack.Screen
+        name="RulePart"
+        getComponent={() => PartScreen}
+        options={titled}
+      />
+      <Stack.Screen name="Settings" getComponent={() => AppSettingsScreen} />
       <Stack.Screen
         name="CardFinder"
-        component={CardFinderScreen}
+        getComponent={() => CardFinderScreen}
         options={({route}) => ({
           title: route.params ? 'Choose artwork' : 'Card search',
         })}
       />
-      <Stack.Screen name="Card" component={CardScreen} />
-      <Stack.Screen name="Scan" component={ScanScreen} />
+      <Stack.Screen name="Card" getComponent={() => CardScreen} />
+      <Stack.Screen name="Scan" getComponent={() => ScanScreen} />
     </Stack.Navigator>
   </NavigationContainer>
 );

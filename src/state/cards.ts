@@ -2,21 +2,16 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
 } from '@tanstack/react-query';
 import type {
   UseInfiniteQueryResult,
   UseQueryResult,
 } from '@tanstack/react-query';
-import {createStore} from 'zustand';
-import {createCache} from '../services/cards/cache';
-import {withCache} from '../services/cards/cachedSource';
-import {StoredCard, StoredSearch} from '../services/cards/cardSchemas';
-import {createRecentList} from '../services/cards/recentList';
 import type {RecentList} from '../services/cards/recentList';
-import {createScryfall} from '../services/cards/scryfall';
-import {fold} from '../services/text';
-import type {Card, RecentSearch, ResultPage, Ruling} from '../types/card';
-import {onDemand, useQueryTracker} from './queries';
+import type {Card, ResultPage, Ruling} from '../types/card';
+import type {CardLibrary} from './cardLibrary';
+import {useStores} from './hooks';
 
 /** A card in hand, or the way to look one up. */
 export type CardRef = {card: Card} | {id: string} | {name: string};
@@ -24,54 +19,28 @@ export type CardRef = {card: Card} | {id: string} | {name: string};
 /** How many of a search's results count as recently seen. */
 const TOP_RESULTS = 5;
 
-export const useCardLibrary = onDemand(({device}) => {
-  const waiting = createStore(() => false);
-  const cache = createCache(device.cardStorage);
-  const {fetch, isOnline} = device;
-  return {
-    waiting,
-    source: withCache(
-      createScryfall({fetch, isOnline, onWaiting: waiting.setState}),
-      cache,
-    ),
-    recentCards: createRecentList<Card>(
-      cache,
-      'recentCards',
-      StoredCard,
-      card => card.id,
-    ),
-    recentSearches: createRecentList<RecentSearch>(
-      cache,
-      'recentSearches',
-      StoredSearch,
-      ({query}) => fold(query),
-    ),
-  };
-});
+export const useCardLibrary = (): CardLibrary => useStores().cards;
 
 export const useRecent = <T>(list: RecentList<T>): T[] | undefined =>
-  useQuery({queryKey: [list.key], queryFn: list.read}, useQueryTracker()).data;
+  useQuery({queryKey: [list.key], queryFn: list.read}).data;
 
 export const useSuggestions = (text: string): UseQueryResult<string[]> => {
   const {source} = useCardLibrary();
-  return useQuery(
-    {
-      queryKey: ['suggest', text],
-      queryFn: ({signal}) =>
-        [...text].length < 2 ? [] : source.suggest(text, signal),
-      placeholderData: keepPreviousData,
-    },
-    useQueryTracker(),
-  );
+  return useQuery({
+    queryKey: ['suggest', text],
+    queryFn: ({signal}) =>
+      [...text].length < 2 ? [] : source.suggest(text, signal),
+    placeholderData: keepPreviousData,
+  });
 };
 
 const searchKey = (query: string): string[] => ['search', query];
 
 /** Runs a search again if it is the one on screen. */
 export const useRetrySearch = (): ((query: string) => void) => {
-  const tracker = useQueryTracker();
+  const queries = useQueryClient();
   return query =>
-    tracker.invalidateQueries(
+    queries.invalidateQueries(
       {queryKey: searchKey(query)},
       {cancelRefetch: false},
     );
@@ -81,27 +50,24 @@ export const useResults = (
   query: string,
 ): UseInfiniteQueryResult<ResultPage> => {
   const {source, recentCards, recentSearches} = useCardLibrary();
-  return useInfiniteQuery(
-    {
-      queryKey: searchKey(query),
-      initialPageParam: undefined as string | undefined,
-      queryFn: async ({pageParam, signal}) => {
-        const page = await source.search(query, pageParam, signal);
-        if (!pageParam) {
-          recentSearches.add([{query, at: Date.now()}]);
-          recentCards.add(page.cards.slice(0, TOP_RESULTS));
-        }
-        return page;
-      },
-      getNextPageParam: page => page.next,
-      select: ({pages}) => ({
-        warnings: pages[0].warnings,
-        cards: pages.flatMap(page => page.cards),
-      }),
-      staleTime: Infinity,
+  return useInfiniteQuery({
+    queryKey: searchKey(query),
+    initialPageParam: undefined as string | undefined,
+    queryFn: async ({pageParam, signal}) => {
+      const page = await source.search(query, pageParam, signal);
+      if (!pageParam) {
+        recentSearches.add([{query, at: Date.now()}]);
+        recentCards.add(page.cards.slice(0, TOP_RESULTS));
+      }
+      return page;
     },
-    useQueryTracker(),
-  );
+    getNextPageParam: page => page.next,
+    select: ({pages}) => ({
+      warnings: pages[0].warnings,
+      cards: pages.flatMap(page => page.cards),
+    }),
+    staleTime: Infinity,
+  });
 };
 
 export const useCard = (ref: CardRef): UseQueryResult<Card> => {
@@ -114,27 +80,21 @@ export const useCard = (ref: CardRef): UseQueryResult<Card> => {
       ? source.byId(ref.id, signal)
       : source.named(ref.name, signal);
   };
-  return useQuery(
-    {
-      queryKey: ['card', ref],
-      queryFn: async ({signal}) => {
-        const card = await lookUp(signal);
-        recentCards.add([card]);
-        return card;
-      },
-      placeholderData: 'card' in ref ? ref.card : undefined,
+  return useQuery({
+    queryKey: ['card', ref],
+    queryFn: async ({signal}) => {
+      const card = await lookUp(signal);
+      recentCards.add([card]);
+      return card;
     },
-    useQueryTracker(),
-  );
+    placeholderData: 'card' in ref ? ref.card : undefined,
+  });
 };
 
 export const useRulings = (id: string): UseQueryResult<Ruling[]> => {
   const {source} = useCardLibrary();
-  return useQuery(
-    {
-      queryKey: ['rulings', id],
-      queryFn: ({signal}) => source.rulings(id, signal),
-    },
-    useQueryTracker(),
-  );
+  return useQuery({
+    queryKey: ['rulings', id],
+    queryFn: ({signal}) => source.rulings(id, signal),
+  });
 };

@@ -1,4 +1,9 @@
-import {useInfiniteQuery, useMutation, useQuery} from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import type {
   UseInfiniteQueryResult,
   UseMutationResult,
@@ -10,7 +15,6 @@ import type {ArchiveEntry} from '../services/gameArchive';
 import type {Decoded} from '../services/storage/records';
 import {activeGame} from './gameStore';
 import {useStores} from './hooks';
-import {useQueryTracker} from './queries';
 
 const PAGE_SIZE = 30;
 const queryKey = ['pastGames'];
@@ -22,40 +26,34 @@ export const usePastGames = (): UseInfiniteQueryResult<ArchiveEntry[]> => {
     const activeKey = active && gameKey(active);
     return (await archive.keys()).filter(key => key !== activeKey);
   };
-  return useInfiniteQuery(
-    {
-      queryKey,
-      initialPageParam: undefined as string[] | undefined,
-      queryFn: async ({pageParam}) => {
-        const keys = pageParam ?? (await pastKeys());
-        return {
-          entries: await archive.summaries(keys.slice(0, PAGE_SIZE)),
-          rest: keys.slice(PAGE_SIZE),
-        };
-      },
-      getNextPageParam: ({rest}) => (rest.length > 0 ? rest : undefined),
-      select: ({pages}) => pages.flatMap(page => page.entries),
+  return useInfiniteQuery({
+    queryKey,
+    initialPageParam: undefined as string[] | undefined,
+    queryFn: async ({pageParam}) => {
+      const keys = pageParam ?? (await pastKeys());
+      return {
+        entries: await archive.summaries(keys.slice(0, PAGE_SIZE)),
+        rest: keys.slice(PAGE_SIZE),
+      };
     },
-    useQueryTracker(),
-  );
+    getNextPageParam: ({rest}) => (rest.length > 0 ? rest : undefined),
+    select: ({pages}) => pages.flatMap(page => page.entries),
+  });
 };
 
 export const usePastGame = (key: string): UseQueryResult<Decoded<Game>> => {
   const {archive} = useStores();
-  return useQuery(
-    {queryKey: ['pastGame', key], queryFn: () => archive.load(key)},
-    useQueryTracker(),
-  );
+  return useQuery({
+    queryKey: ['pastGame', key],
+    queryFn: () => archive.load(key),
+  });
 };
 
 export const useDeleteGame = (): UseMutationResult<void, Error, string> => {
   const {archive} = useStores();
-  const tracker = useQueryTracker();
-  return useMutation(
-    {
-      mutationFn: archive.remove,
-      onSuccess: () => tracker.invalidateQueries({queryKey}),
-    },
-    tracker,
-  );
+  const queries = useQueryClient();
+  return useMutation({
+    mutationFn: archive.remove,
+    onSuccess: () => queries.invalidateQueries({queryKey}),
+  });
 };

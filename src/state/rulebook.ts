@@ -6,7 +6,6 @@ import {createRuleSearch} from '../services/rulebook/search';
 import type {RuleHit} from '../services/rulebook/search';
 import type {Rulebook} from '../types/rulebook';
 import {useStores} from './hooks';
-import {useQueryTracker} from './queries';
 
 export interface OpenRulebook {
   book: Rulebook;
@@ -22,8 +21,10 @@ export const useRulebook = (): UseQueryResult<OpenRulebook> => {
     const parts = partsOf(book);
     return {book, parts, search: createRuleSearch(parts)};
   };
-  return useQuery(
-    {queryKey: ['rulebook'], queryFn, staleTime: Infinity, gcTime: Infinity},
-    useQueryTracker(),
-  );
+  return useQuery({
+    queryKey: ['rulebook'],
+    queryFn,
+    staleTime: Infinity,
+    gcTime: Infinity,
+  });
 };

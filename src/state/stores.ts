@@ -4,18 +4,16 @@ import {createGameArchive} from '../services/gameArchive';
 import type {GameArchive} from '../services/gameArchive';
 import {createHolds} from '../services/holds';
 import type {Holds} from '../services/holds';
-import {
-  DEFAULT_GROUP,
-  DEFAULT_SETTINGS,
-  GroupSchema,
-  SettingsSchema,
-  groupAfter,
-} from '../services/preferences';
-import type {Group, Settings} from '../services/preferences';
+import {DEFAULT_GROUP, GroupSchema, groupAfter} from '../services/group';
+import type {Group} from '../services/group';
+import {DEFAULT_SETTINGS, SettingsSchema} from '../services/settings';
+import type {Settings} from '../services/settings';
 import type {RecordProblem} from '../services/storage/records';
 import {createSaver} from '../services/storage/saver';
 import {createSlot} from '../services/storage/slot';
 import type {Device} from '../types/device';
+import {createCardLibrary} from './cardLibrary';
+import type {CardLibrary} from './cardLibrary';
 import {createGameStore} from './gameStore';
 import type {GameStore} from './gameStore';
 import {createSavedStore} from './savedStore';
@@ -33,6 +31,7 @@ export interface Stores {
   holds: Holds;
   storage: StoreApi<StorageState>;
   games: GameStore;
+  cards: CardLibrary;
   settings: SavedStore<Settings>;
   group: SavedStore<Group>;
   load(): Promise<void>;
@@ -94,6 +93,7 @@ export const createStores = (device: Device): Stores => {
     holds,
     storage,
     games,
+    cards: createCardLibrary(device),
     settings,
     group,
     async load() {

@@ -1,4 +1,4 @@
-import {capped} from '../../src/components/wording';
+import {capped} from '../../src/wording/terms';
 import {cleanName, initialOf} from '../../src/game/names';
 import {seatPlayer} from '../../src/game/players';
 import {parseStartingLife} from '../../src/game/setup';

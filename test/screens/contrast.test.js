@@ -1,4 +1,4 @@
-import {PLAYER_COLORS} from '../../src/game/colors';
+import {PLAYER_COLORS} from '../../src/playerColors';
 import {colors} from '../../src/theme';
 
 const luminance = hex =>

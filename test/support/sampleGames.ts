@@ -1,5 +1,5 @@
-import {PLAYER_COLORS} from '../../src/game/colors';
-import {findLayout} from '../../src/game/layouts';
+import {PLAYER_COLORS} from '../../src/playerColors';
+import {findLayout} from '../../src/seating/layouts';
 import {play} from '../../src/game/play';
 import type {Move} from '../../src/game/play';
 import {createGame} from '../../src/game/setup';

@@ -2,7 +2,7 @@ import {useCallback, useState} from 'react';
 import {Keyboard} from 'react-native';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
-import WaitingNotice from '../../components/WaitingNotice';
+import WaitingNotice from './WaitingNotice';
 import type {RouteProps} from '../../navigation/routes';
 import {straighten} from '../../services/text';
 import {useRetrySearch} from '../../state/cards';

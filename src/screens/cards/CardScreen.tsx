@@ -2,12 +2,12 @@ import {Fragment} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import Button from '../../components/Button';
 import Footer from '../../components/Footer';
-import Group from '../../components/Group';
+import Section from '../../components/Section';
 import List from '../../components/List';
 import Loading from '../../components/Loading';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
-import WaitingNotice from '../../components/WaitingNotice';
+import WaitingNotice from './WaitingNotice';
 import type {RouteProps} from '../../navigation/routes';
 import {useCard} from '../../state/cards';
 import {useStores} from '../../state/hooks';
@@ -63,14 +63,14 @@ const CardScreen = ({navigation, route}: RouteProps<'Card'>) => {
         </Fragment>
       ))}
       <Legalities legalities={card.legalities} />
-      <Group label="Rulings">
+      <Section label="Rulings">
         <Rulings cardId={card.id} />
-      </Group>
-      <Group label="Related cards">
+      </Section>
+      <Section label="Related cards">
         {card.related.length === 0 && (
           <Text style={type.caption}>No other card is linked to this one.</Text>
         )}
-      </Group>
+      </Section>
     </View>
   );
 

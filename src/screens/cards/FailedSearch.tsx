@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import Group from '../../components/Group';
+import Section from '../../components/Section';
 import List from '../../components/List';
 import {failureOf} from '../../services/cards/cardError';
 import {useCardLibrary, useRecent} from '../../state/cards';
@@ -25,7 +25,7 @@ const FailedSearch = ({onOpen, ...failure}: FailedSearchProps) => {
         <>
           <LookUpFailure {...failure} />
           {cards.length > 0 && (
-            <Group label="Recent cards" style={styles.label} />
+            <Section label="Recent cards" style={styles.label} />
           )}
         </>
       }

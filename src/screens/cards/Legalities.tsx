@@ -1,5 +1,5 @@
 import {StyleSheet, Text, View} from 'react-native';
-import Group from '../../components/Group';
+import Section from '../../components/Section';
 import {colors, common, radius, space, type} from '../../theme';
 import type {Card} from '../../types/card';
 
@@ -51,7 +51,7 @@ const formatName = (key: string): string =>
   SPELLINGS[key] ?? key.charAt(0).toUpperCase() + key.slice(1);
 
 const Legalities = ({legalities}: LegalitiesProps) => (
-  <Group label="Legalities">
+  <Section label="Legalities">
     {STATUSES.map(({status, label, ...paint}) => {
       const formats = Object.keys(legalities)
         .filter(key => legalities[key] === status)
@@ -76,7 +76,7 @@ const Legalities = ({legalities}: LegalitiesProps) => (
         )
       );
     })}
-  </Group>
+  </Section>
 );
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import EmptyState from '../../components/EmptyState';
 import TryAgain from '../../components/TryAgain';
-import {NEEDS_CONNECTION} from '../../components/wording';
+import {NEEDS_CONNECTION} from '../../wording/terms';
 import {failureOf} from '../../services/cards/cardError';
 
 export interface LookUpFailureProps {

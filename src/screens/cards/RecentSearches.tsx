@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import EmptyState from '../../components/EmptyState';
-import Group from '../../components/Group';
+import Section from '../../components/Section';
 import Page from '../../components/Page';
 import {useCardLibrary, useRecent} from '../../state/cards';
 import TextRow from './TextRow';
@@ -25,7 +25,7 @@ const RecentSearches = ({onSearch}: RecentSearchesProps) => {
           />
         </View>
       ) : (
-        <Group label="Recent searches">
+        <Section label="Recent searches">
           <View>
             {searches.map(({query}) => (
               <TextRow
@@ -37,7 +37,7 @@ const RecentSearches = ({onSearch}: RecentSearchesProps) => {
               />
             ))}
           </View>
-        </Group>
+        </Section>
       )}
     </Page>
   );

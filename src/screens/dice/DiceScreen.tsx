@@ -5,13 +5,13 @@ import Button from '../../components/Button';
 import Choice from '../../components/Choice';
 import Footer from '../../components/Footer';
 import Grid from '../../components/Grid';
-import Group from '../../components/Group';
+import Section from '../../components/Section';
 import Page from '../../components/Page';
 import PlayerChoices from '../../components/PlayerChoices';
 import Screen from '../../components/Screen';
 import Stepper from '../../components/Stepper';
-import type {Steppable} from '../../components/touch/HoldArea';
-import {clamp} from '../../game/clamp';
+import type {Steppable} from '../../touch/HoldArea';
+import {clamp} from '../../clamp';
 import {DIE_SIDES, MAX_DICE, rollDice, sumOf} from '../../game/dice';
 import type {Roll} from '../../game/types';
 import {activeGame} from '../../state/gameStore';
@@ -87,7 +87,7 @@ const DiceScreen = () => {
           </View>
         </View>
         {players && (
-          <Group label="Log the roll for">
+          <Section label="Log the roll for">
             <View style={common.wrap}>
               <PlayerChoices
                 testID="dice-player"
@@ -97,7 +97,7 @@ const DiceScreen = () => {
                 onSelect={setPlayerId}
               />
             </View>
-          </Group>
+          </Section>
         )}
       </Page>
       <Footer>

@@ -1,6 +1,6 @@
 import {useStore} from 'zustand';
 import Button from '../../components/Button';
-import {describeEntry} from '../../components/describeEntry';
+import {describeEntry} from '../../wording/describeEntry';
 import EmptyState from '../../components/EmptyState';
 import Footer from '../../components/Footer';
 import {nextUndo} from '../../game/undo';

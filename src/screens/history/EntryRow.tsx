@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
-import {describeEntry} from '../../components/describeEntry';
+import {describeEntry} from '../../wording/describeEntry';
 import Icon from '../../components/Icon';
 import PlayerBadge from '../../components/PlayerBadge';
 import type {TimelineEntry} from '../../game/timeline';

@@ -3,7 +3,7 @@ import {StyleSheet, Text} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Button from '../../components/Button';
 import Row from '../../components/Row';
-import {PROBLEM_DETAILS, outcomeText} from '../../components/wording';
+import {PROBLEM_DETAILS, outcomeText} from '../../wording/terms';
 import type {ArchiveEntry} from '../../services/gameArchive';
 import {colors, common, space, type} from '../../theme';
 import {gameCaption} from './gameCaption';

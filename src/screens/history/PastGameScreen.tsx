@@ -3,7 +3,7 @@ import Awaiting from '../../components/Awaiting';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import Standings from '../../components/Standings';
-import {PROBLEM_DETAILS, outcomeText} from '../../components/wording';
+import {PROBLEM_DETAILS, outcomeText} from '../../wording/terms';
 import {openSession} from '../../game/table';
 import type {RouteProps} from '../../navigation/routes';
 import {usePastGame} from '../../state/pastGames';

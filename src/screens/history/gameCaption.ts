@@ -1,4 +1,4 @@
-import {FORMAT_NAMES} from '../../components/wording';
+import {FORMAT_NAMES} from '../../wording/terms';
 import type {GameSummary} from '../../game/types';
 
 const DATE = new Intl.DateTimeFormat(undefined, {

@@ -2,7 +2,7 @@ import {Text, View} from 'react-native';
 import {useStore} from 'zustand';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
-import {PROBLEM_DETAILS} from '../../components/wording';
+import {PROBLEM_DETAILS} from '../../wording/terms';
 import {useGameWhileFocused} from '../../navigation/useGameWhileFocused';
 import {useStores} from '../../state/hooks';
 import {common, type} from '../../theme';

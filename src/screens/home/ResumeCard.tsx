@@ -2,7 +2,7 @@ import {StyleSheet, Text, View} from 'react-native';
 import Icon from '../../components/Icon';
 import Standings from '../../components/Standings';
 import Tappable from '../../components/Tappable';
-import {FORMAT_NAMES} from '../../components/wording';
+import {FORMAT_NAMES} from '../../wording/terms';
 import type {Session} from '../../game/types';
 import {colors, common, radius, type} from '../../theme';
 

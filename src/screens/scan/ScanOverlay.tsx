@@ -1,6 +1,6 @@
 import {StyleSheet, Text, View} from 'react-native';
 import Button from '../../components/Button';
-import {NEEDS_CONNECTION} from '../../components/wording';
+import {NEEDS_CONNECTION} from '../../wording/terms';
 import {SCAN_FRAME} from '../../services/scan';
 import {colors, common, radius, space, type} from '../../theme';
 import type {Scanner} from './useScanner';

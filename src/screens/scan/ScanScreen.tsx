@@ -7,7 +7,7 @@ import EmptyState from '../../components/EmptyState';
 import Footer from '../../components/Footer';
 import Screen from '../../components/Screen';
 import TryAgain from '../../components/TryAgain';
-import WaitingNotice from '../../components/WaitingNotice';
+import WaitingNotice from '../cards/WaitingNotice';
 import type {RouteProps} from '../../navigation/routes';
 import {colors} from '../../theme';
 import type {Card} from '../../types/card';

@@ -2,7 +2,6 @@ import {useQuery} from '@tanstack/react-query';
 import type {UseQueryResult} from '@tanstack/react-query';
 import {useRef} from 'react';
 import {useStores} from '../../state/hooks';
-import {useQueryTracker} from '../../state/queries';
 import type {Camera, CameraAccess} from '../../types/camera';
 
 /** Asks once, and checks again each time the screen comes back to the front. */
@@ -21,8 +20,5 @@ export const useCameraAccess = (
     }
     return {camera, access};
   };
-  return useQuery(
-    {queryKey: ['camera'], queryFn, enabled: inFront},
-    useQueryTracker(),
-  );
+  return useQuery({queryKey: ['camera'], queryFn, enabled: inFront});
 };

@@ -1,7 +1,7 @@
 import {StyleSheet, Text, View} from 'react-native';
-import {arrangeSeats, placeStyle} from '../../components/seating';
+import {arrangeSeats, placeStyle} from '../../seating/places';
 import Tappable from '../../components/Tappable';
-import type {Layout} from '../../game/layouts';
+import type {Layout} from '../../seating/layouts';
 import type {Profile} from '../../game/types';
 import {colors, common, fonts, radius, space, type} from '../../theme';
 

@@ -2,9 +2,9 @@ import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import Choice from '../../components/Choice';
 import Grid from '../../components/Grid';
-import Group from '../../components/Group';
+import Section from '../../components/Section';
 import NameField from '../../components/NameField';
-import {findLayout, layoutsFor} from '../../game/layouts';
+import {findLayout, layoutsFor} from '../../seating/layouts';
 import {useStores} from '../../state/hooks';
 import {common} from '../../theme';
 import LayoutPicture from './LayoutPicture';
@@ -32,7 +32,7 @@ const SeatOptions = () => {
 
   return (
     <>
-      <Group label="Players">
+      <Section label="Players">
         <Grid columns={profiles.length}>
           {profiles.map((_, seat) => (
             <Choice
@@ -45,9 +45,9 @@ const SeatOptions = () => {
             />
           ))}
         </Grid>
-      </Group>
+      </Section>
       {layouts.length > 1 && (
-        <Group label="Table layout">
+        <Section label="Table layout">
           <View style={common.wrap}>
             {layouts.map(option => (
               <LayoutPicture
@@ -59,9 +59,9 @@ const SeatOptions = () => {
               />
             ))}
           </View>
-        </Group>
+        </Section>
       )}
-      <Group label="Names">
+      <Section label="Names">
         {profiles.slice(0, playerCount).map(({name, color}, seat) => (
           <NameField
             key={seat}
@@ -72,7 +72,7 @@ const SeatOptions = () => {
             style={[styles.name, {borderLeftColor: color}]}
           />
         ))}
-      </Group>
+      </Section>
     </>
   );
 };

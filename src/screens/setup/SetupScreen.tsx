@@ -6,10 +6,10 @@ import Dialog from '../../components/Dialog';
 import Field from '../../components/Field';
 import Footer from '../../components/Footer';
 import FormatChoices from '../../components/FormatChoices';
-import Group from '../../components/Group';
+import Section from '../../components/Section';
 import Page from '../../components/Page';
 import Screen from '../../components/Screen';
-import {findLayout} from '../../game/layouts';
+import {findLayout} from '../../seating/layouts';
 import {
   FORMAT_LIFE,
   MAX_STARTING_LIFE,
@@ -84,7 +84,7 @@ const SetupScreen = ({navigation}: RouteProps<'Setup'>) => {
   return (
     <Screen dialog={asking && question}>
       <Page ref={page}>
-        <Group label="Format">
+        <Section label="Format">
           <FormatChoices
             testID="setup-format"
             selected={format}
@@ -93,8 +93,8 @@ const SetupScreen = ({navigation}: RouteProps<'Setup'>) => {
               setLife(lifeFor(option));
             }}
           />
-        </Group>
-        <Group label="Starting life">
+        </Section>
+        <Section label="Starting life">
           <Field
             testID="setup-life"
             label="Starting life"
@@ -108,7 +108,7 @@ const SetupScreen = ({navigation}: RouteProps<'Setup'>) => {
                 : undefined
             }
           />
-        </Group>
+        </Section>
         <SeatOptions />
       </Page>
       <Footer>

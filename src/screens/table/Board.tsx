@@ -1,6 +1,5 @@
 import {memo} from 'react';
-import AfterFirstFrame from '../../components/AfterFirstFrame';
-import type {Seating} from '../../components/seating';
+import type {Seating} from '../../seating/places';
 import {usePlayers} from '../../state/hooks';
 import Panel from './panel/Panel';
 import CentreStrip from './strip/CentreStrip';
@@ -21,9 +20,7 @@ const Board = ({seating, onOpenSheet, onOpenMenu}: BoardProps) => (
         onOpenSheet={onOpenSheet}
       />
     ))}
-    <AfterFirstFrame>
-      <CentreStrip place={seating.strip} onOpenMenu={onOpenMenu} />
-    </AfterFirstFrame>
+    <CentreStrip place={seating.strip} onOpenMenu={onOpenMenu} />
   </>
 );
 

@@ -1,4 +1,4 @@
-import type {Box, Seating} from '../../components/seating';
+import type {Box, Seating} from '../../seating/places';
 import type {RouteProps} from '../../navigation/routes';
 import GameMenu from './GameMenu';
 import type {MenuDestination} from './GameMenu';

@@ -4,7 +4,7 @@ import Dialog from '../../components/Dialog';
 import Grid from '../../components/Grid';
 import Icon from '../../components/Icon';
 import Standings from '../../components/Standings';
-import {outcomeText} from '../../components/wording';
+import {outcomeText} from '../../wording/terms';
 import {useSession, useStores} from '../../state/hooks';
 import {colors, common, space, type} from '../../theme';
 

@@ -5,20 +5,16 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
-import AfterFirstFrame from '../../components/AfterFirstFrame';
-import {onFirstUse} from '../../components/onFirstUse';
-import {arrangeSeats} from '../../components/seating';
-import type {Box} from '../../components/seating';
-import {findLayout} from '../../game/layouts';
+import {arrangeSeats} from '../../seating/places';
+import type {Box} from '../../seating/places';
+import {findLayout} from '../../seating/layouts';
 import type {RouteProps} from '../../navigation/routes';
 import {useBackAction} from '../../navigation/useBackAction';
 import {useSession, useStores} from '../../state/hooks';
 import {common} from '../../theme';
 import Board from './Board';
+import Overlays from './Overlays';
 import type {Overlay} from './Overlays';
-
-// Always mounted, so its code loads just after the Table is first drawn.
-const Overlays = onFirstUse(() => import('./Overlays'));
 
 const useSafeArea = (): Box => {
   const {width, height} = useSafeAreaFrame();
@@ -78,15 +74,13 @@ const TableScreen = ({navigation}: RouteProps<'Table'>) => {
           onOpenMenu={openMenu}
         />
       </View>
-      <AfterFirstFrame>
-        <Overlays
-          navigation={navigation}
-          overlay={finished ? 'result' : overlay}
-          seating={seating}
-          area={area}
-          onClose={close}
-        />
-      </AfterFirstFrame>
+      <Overlays
+        navigation={navigation}
+        overlay={finished ? 'result' : overlay}
+        seating={seating}
+        area={area}
+        onClose={close}
+      />
     </>
   );
 };

@@ -1,4 +1,4 @@
-import type {Steppable} from '../../components/touch/HoldArea';
+import type {Steppable} from '../../touch/HoldArea';
 import {readGauge} from '../../game/table';
 import type {Gauge} from '../../game/types';
 import {requireSession} from '../../state/gameStore';

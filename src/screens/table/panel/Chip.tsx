@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {Box} from '../../../components/seating';
-import {capped} from '../../../components/wording';
+import type {Box} from '../../../seating/places';
+import {capped} from '../../../wording/terms';
 import {colors, common} from '../../../theme';
 import FittedText from '../FittedText';
 import {figureSize} from './panelPlan';

@@ -1,5 +1,5 @@
-import type {Box, Size} from '../../../components/seating';
-import {capped} from '../../../components/wording';
+import type {Box, Size} from '../../../seating/places';
+import {capped} from '../../../wording/terms';
 import {useSession} from '../../../state/hooks';
 import FittedText from '../FittedText';
 import {placeLife} from './panelPlan';

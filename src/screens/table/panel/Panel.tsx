@@ -1,10 +1,9 @@
 import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import AfterFirstFrame from '../../../components/AfterFirstFrame';
-import {placeStyle, seenSize} from '../../../components/seating';
-import type {Place} from '../../../components/seating';
-import HoldArea from '../../../components/touch/HoldArea';
-import {artCredit} from '../../../components/wording';
+import {placeStyle, seenSize} from '../../../seating/places';
+import type {Place} from '../../../seating/places';
+import HoldArea from '../../../touch/HoldArea';
+import {artCredit} from '../../../wording/terms';
 import type {Player} from '../../../game/types';
 import {colors, radius} from '../../../theme';
 import {useGaugeSteps} from '../useGaugeSteps';
@@ -57,13 +56,11 @@ const Panel = ({player, place, onOpenSheet}: PanelProps) => {
         size={size}
         credit={showsArt ? artCredit(player) : undefined}
       />
-      <AfterFirstFrame>
-        <SheetButton
-          player={player}
-          panel={size}
-          onPress={() => onOpenSheet(seat)}
-        />
-      </AfterFirstFrame>
+      <SheetButton
+        player={player}
+        panel={size}
+        onPress={() => onOpenSheet(seat)}
+      />
     </View>
   );
 };

@@ -1,7 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
-import AfterFirstFrame from '../../../components/AfterFirstFrame';
-import type {Box, Size} from '../../../components/seating';
+import type {Box, Size} from '../../../seating/places';
 import {threatsTo} from '../../../game/commanders';
 import {eliminationReason} from '../../../game/elimination';
 import {COUNTERS} from '../../../game/types';
@@ -92,13 +91,7 @@ const PanelFace = ({player, size, credit}: PanelFaceProps) => {
         panel={size}
         out={!!reason}
       />
-      <AfterFirstFrame>
-        <FloatingDelta
-          testID={`delta-${seat}`}
-          playerId={id}
-          box={plan.delta}
-        />
-      </AfterFirstFrame>
+      <FloatingDelta testID={`delta-${seat}`} playerId={id} box={plan.delta} />
       <Readouts
         seat={seat}
         players={players}

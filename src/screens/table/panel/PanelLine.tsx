@@ -1,5 +1,5 @@
-import type {Box} from '../../../components/seating';
-import {fitText} from '../../../components/textFit';
+import type {Box} from '../../../seating/places';
+import {fitText} from '../../../wording/textFit';
 import FittedText from '../FittedText';
 import {panelStyles} from './panelStyles';
 

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import Icon from '../../../components/Icon';
 import PlayerBadge from '../../../components/PlayerBadge';
-import type {Box} from '../../../components/seating';
-import {COUNTER_LOOKS, commanderName} from '../../../components/wording';
+import type {Box} from '../../../seating/places';
+import {COUNTER_LOOKS, commanderName} from '../../../wording/terms';
 import type {Threat} from '../../../game/commanders';
 import {isNearLethal} from '../../../game/elimination';
 import {commanderKey} from '../../../game/table';

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import Icon from '../../../components/Icon';
-import type {Size} from '../../../components/seating';
-import TouchButton from '../../../components/touch/TouchButton';
+import type {Size} from '../../../seating/places';
+import TouchButton from '../../../touch/TouchButton';
 import type {Player} from '../../../game/types';
 import {useSession} from '../../../state/hooks';
 import {TOUCH, colors, common, radius, space} from '../../../theme';

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import type {Box} from '../../../components/seating';
-import {fitText} from '../../../components/textFit';
-import {REASON_NAMES} from '../../../components/wording';
+import type {Box} from '../../../seating/places';
+import {fitText} from '../../../wording/textFit';
+import {REASON_NAMES} from '../../../wording/terms';
 import type {EliminationReason} from '../../../game/types';
 import {colors} from '../../../theme';
 import FittedText from '../FittedText';

@@ -1,5 +1,5 @@
-import type {Box, Size} from '../../../components/seating';
-import {clamp} from '../../../game/clamp';
+import type {Box, Size} from '../../../seating/places';
+import {clamp} from '../../../clamp';
 import {TOUCH} from '../../../theme';
 
 export interface PanelContents {

@@ -1,11 +1,11 @@
 import {StyleSheet, Text, View} from 'react-native';
 import Button from '../../../components/Button';
 import Grid from '../../../components/Grid';
-import Group from '../../../components/Group';
+import Section from '../../../components/Section';
 import Icon from '../../../components/Icon';
 import Tappable from '../../../components/Tappable';
-import {artCredit} from '../../../components/wording';
-import {PLAYER_COLORS} from '../../../game/colors';
+import {artCredit} from '../../../wording/terms';
+import {PLAYER_COLORS} from '../../../playerColors';
 import type {Profile} from '../../../game/types';
 import {TOUCH, colors, common, radius, type} from '../../../theme';
 
@@ -22,7 +22,7 @@ const BackgroundOptions = ({
   onEdit,
   onChooseArtwork,
 }: BackgroundOptionsProps) => (
-  <Group label="Background">
+  <Section label="Background">
     <Grid columns={6}>
       {PLAYER_COLORS.map(({name, hex}, index) => (
         <Tappable
@@ -58,7 +58,7 @@ const BackgroundOptions = ({
       )}
     </View>
     {!!profile.artUrl && <Text style={type.caption}>{artCredit(profile)}</Text>}
-  </Group>
+  </Section>
 );
 
 const styles = StyleSheet.create({

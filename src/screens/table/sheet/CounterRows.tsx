@@ -1,7 +1,7 @@
 import {StyleSheet, Text, View} from 'react-native';
 import Icon from '../../../components/Icon';
 import Tappable from '../../../components/Tappable';
-import {COUNTER_LOOKS} from '../../../components/wording';
+import {COUNTER_LOOKS} from '../../../wording/terms';
 import {COUNTERS} from '../../../game/types';
 import type {Tally} from '../../../game/types';
 import {useStores} from '../../../state/hooks';

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {Text, View} from 'react-native';
-import Group from '../../../components/Group';
+import Section from '../../../components/Section';
 import Icon from '../../../components/Icon';
 import Tappable from '../../../components/Tappable';
 import {threatsTo} from '../../../game/commanders';
@@ -39,7 +39,7 @@ const DamageGrid = ({player, tally, onAsk, onClose}: DamageGridProps) => {
   const ownLabel = <Text style={type.caption}>Own commander</Text>;
 
   return (
-    <Group label={`Commander damage to ${player.name}`}>
+    <Section label={`Commander damage to ${player.name}`}>
       <View style={common.tight}>
         {threats.filter(threat => !own.includes(threat)).map(row)}
         {ownShown ? (
@@ -58,7 +58,7 @@ const DamageGrid = ({player, tally, onAsk, onClose}: DamageGridProps) => {
           </Tappable>
         )}
       </View>
-    </Group>
+    </Section>
   );
 };
 

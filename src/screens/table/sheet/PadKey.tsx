@@ -2,7 +2,7 @@ import {StyleSheet, Text, View} from 'react-native';
 import Icon from '../../../components/Icon';
 import Tappable from '../../../components/Tappable';
 import type {TappableProps} from '../../../components/Tappable';
-import {fitText} from '../../../components/textFit';
+import {fitText} from '../../../wording/textFit';
 import {colors, common, radius, type} from '../../../theme';
 
 interface PadKeyProps extends TappableProps {

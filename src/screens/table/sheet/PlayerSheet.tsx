@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
 import PlayerBadge from '../../../components/PlayerBadge';
-import type {Box, Place} from '../../../components/seating';
+import type {Box, Place} from '../../../seating/places';
 import Tabs from '../../../components/Tabs';
 import {usePlayers, useSession} from '../../../state/hooks';
 import AmountPad from './AmountPad';

@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 import Button from '../../../components/Button';
-import Group from '../../../components/Group';
+import Section from '../../../components/Section';
 import NameField from '../../../components/NameField';
 import SwitchRow from '../../../components/SwitchRow';
 import {secondCommanderHasHit} from '../../../game/commanders';
@@ -71,7 +71,7 @@ const PlayerTab = ({
 
   return (
     <SheetBody wide={wide} aside={options}>
-      <Group label="Name">
+      <Section label="Name">
         <NameField
           testID="player-name"
           seat={player.seat}
@@ -80,7 +80,7 @@ const PlayerTab = ({
           onFocus={() => onTyping(true)}
           onSubmitEditing={() => onTyping(false)}
         />
-      </Group>
+      </Section>
       <BackgroundOptions
         profile={player}
         onEdit={edit}

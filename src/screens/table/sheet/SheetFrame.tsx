@@ -4,7 +4,7 @@ import Animated from 'react-native-reanimated';
 import type {CSSAnimationProperties} from 'react-native-reanimated';
 import {useMotion} from '../../../components/motion';
 import Scrim from '../../../components/Scrim';
-import {placeStyle} from '../../../components/seating';
+import {placeStyle} from '../../../seating/places';
 import {colors, radius} from '../../../theme';
 import type {SheetPlan} from './sheetPlan';
 

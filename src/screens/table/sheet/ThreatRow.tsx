@@ -1,7 +1,7 @@
 import {StyleSheet, Text, View} from 'react-native';
 import PlayerBadge from '../../../components/PlayerBadge';
 import Tappable from '../../../components/Tappable';
-import {commanderName} from '../../../components/wording';
+import {commanderName} from '../../../wording/terms';
 import {lastHit} from '../../../game/commanders';
 import type {Threat} from '../../../game/commanders';
 import {isNearLethal} from '../../../game/elimination';

@@ -1,4 +1,4 @@
-import {commanderName} from '../../../components/wording';
+import {commanderName} from '../../../wording/terms';
 import type {Threat} from '../../../game/commanders';
 import {
   LETHAL_COMMANDER_DAMAGE,

@@ -1,6 +1,6 @@
-import {seenSize} from '../../../components/seating';
-import type {Box, Place} from '../../../components/seating';
-import {clamp} from '../../../game/clamp';
+import {seenSize} from '../../../seating/places';
+import type {Box, Place} from '../../../seating/places';
+import {clamp} from '../../../clamp';
 
 export interface SheetPlan {
   /** The whole screen, turned to whoever reads the sheet. */

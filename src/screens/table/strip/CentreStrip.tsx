@@ -1,10 +1,10 @@
 import {useEffect, useState} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
-import {describeEntry} from '../../../components/describeEntry';
+import {describeEntry} from '../../../wording/describeEntry';
 import Icon from '../../../components/Icon';
-import {placeStyle, seenSize} from '../../../components/seating';
-import type {Place} from '../../../components/seating';
-import TouchButton from '../../../components/touch/TouchButton';
+import {placeStyle, seenSize} from '../../../seating/places';
+import type {Place} from '../../../seating/places';
+import TouchButton from '../../../touch/TouchButton';
 import {nextRedo, nextUndo} from '../../../game/undo';
 import {activeGame} from '../../../state/gameStore';
 import {useSession, useStores} from '../../../state/hooks';

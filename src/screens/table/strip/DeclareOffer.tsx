@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
-import TouchButton from '../../../components/touch/TouchButton';
+import TouchButton from '../../../touch/TouchButton';
 import {offeredOutcome} from '../../../game/elimination';
 import {useSession, useStores} from '../../../state/hooks';
 import {TOUCH, colors, common, radius, space, type} from '../../../theme';

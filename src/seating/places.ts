@@ -1,4 +1,4 @@
-import type {Layout} from '../game/layouts';
+import type {Layout} from './layouts';
 
 export interface Size {
   width: number;

@@ -3,7 +3,7 @@ import {Text, View} from 'react-native';
 import {useStore} from 'zustand';
 import app from '../../../app.json';
 import FormatChoices from '../../components/FormatChoices';
-import Group from '../../components/Group';
+import Section from '../../components/Section';
 import Icon from '../../components/Icon';
 import Page from '../../components/Page';
 import Row from '../../components/Row';
@@ -21,21 +21,21 @@ const CACHE_STATES = {
   failed: {icon: 'alert', text: 'Couldn’t clear the cache. Try again.'},
 } as const;
 
-const PreferencesScreen = () => {
+const AppSettingsScreen = () => {
   const {settings, clearCache} = useStores();
   const {defaultFormat, keepAwake, haptics} = useStore(settings);
   const [cache, setCache] = useState<keyof typeof CACHE_STATES>('idle');
   return (
     <Screen>
       <Page>
-        <Group label="Default format">
+        <Section label="Default format">
           <FormatChoices
             testID="settings-format"
             selected={defaultFormat}
             onSelect={format => settings.update({defaultFormat: format})}
           />
-        </Group>
-        <Group label="At the table">
+        </Section>
+        <Section label="At the table">
           <View style={common.card}>
             <SwitchRow
               testID="settings-keep-awake"
@@ -53,8 +53,8 @@ const PreferencesScreen = () => {
               onChange={on => settings.update({haptics: on})}
             />
           </View>
-        </Group>
-        <Group label="Storage">
+        </Section>
+        <Section label="Storage">
           <Row
             testID="settings-clear-cache"
             title="Clear cache"
@@ -68,8 +68,8 @@ const PreferencesScreen = () => {
             }
             style={common.card}
           />
-        </Group>
-        <Group label="About">
+        </Section>
+        <Section label="About">
           <View style={[common.card, common.padded]}>
             <Text style={type.strong}>
               {app.displayName} {app.version}
@@ -89,10 +89,10 @@ const PreferencesScreen = () => {
               SIL Open Font License.
             </Text>
           </View>
-        </Group>
+        </Section>
       </Page>
     </Screen>
   );
 };
 
-export default PreferencesScreen;
+export default AppSettingsScreen;

@@ -3,13 +3,13 @@ import {StyleSheet, Text, View} from 'react-native';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {colors, common} from '../theme';
 
-interface GroupProps {
+interface SectionProps {
   label: string;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-const Group = ({label, style, children}: GroupProps) => (
+const Section = ({label, style, children}: SectionProps) => (
   <View style={[common.stack, style]}>
     <Text role="heading" style={styles.label}>
       {label}
@@ -28,4 +28,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default Group;
+export default Section;

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
-import {useCardLibrary} from '../state/cards';
-import {space} from '../theme';
-import Notice from './Notice';
+import {useCardLibrary} from '../../state/cards';
+import {space} from '../../theme';
+import Notice from '../../components/Notice';
 
 const WaitingNotice = () =>
   useStore(useCardLibrary().waiting) ? (

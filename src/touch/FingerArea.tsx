@@ -9,7 +9,7 @@ import type {Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {ViewProps} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
-import {colors, common} from '../../theme';
+import {colors, common} from '../theme';
 import {trackFingers} from './trackFingers';
 import type {FingerTarget} from './trackFingers';
 

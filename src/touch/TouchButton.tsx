@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {radius} from '../../theme';
+import {radius} from '../theme';
 import FingerArea from './FingerArea';
 import type {AreaProps} from './FingerArea';
 

@@ -1,6 +1,6 @@
 import {useEffect, useRef} from 'react';
 import {AccessibilityInfo} from 'react-native';
-import {useStores} from '../../state/hooks';
+import {useStores} from '../state/hooks';
 import FingerArea from './FingerArea';
 import type {AreaProps} from './FingerArea';
 import type {Finger} from './trackFingers';

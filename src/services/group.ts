@@ -1,16 +1,9 @@
 import * as v from 'valibot';
-import {PLAYER_COLORS} from '../game/colors';
+import {PLAYER_COLORS} from '../playerColors';
 import {defaultName} from '../game/names';
 import {FORMAT_LIFE, MAX_PLAYERS} from '../game/setup';
-import {FORMATS} from '../game/types';
 import type {GameSummary} from '../game/types';
 import {ProfileSchema} from './gameSchemas';
-
-export const SettingsSchema = v.object({
-  defaultFormat: v.picklist(FORMATS),
-  keepAwake: v.boolean(),
-  haptics: v.boolean(),
-});
 
 /** Who played last, and how they sat. It keeps all six seats, however many are in use. */
 export const GroupSchema = v.object({
@@ -25,14 +18,7 @@ export const GroupSchema = v.object({
   profiles: v.pipe(v.array(ProfileSchema), v.length(MAX_PLAYERS)),
 });
 
-export type Settings = v.InferOutput<typeof SettingsSchema>;
 export type Group = v.InferOutput<typeof GroupSchema>;
-
-export const DEFAULT_SETTINGS: Settings = {
-  defaultFormat: 'commander',
-  keepAwake: true,
-  haptics: true,
-};
 
 export const DEFAULT_GROUP: Group = {
   playerCount: 4,

@@ -2,7 +2,7 @@ import {sumOf} from '../game/dice';
 import {findPlayer} from '../game/players';
 import type {TimelineEntry} from '../game/timeline';
 import type {Player, Shift} from '../game/types';
-import {COUNTER_LOOKS, REASON_NAMES, commanderName, signed} from './wording';
+import {COUNTER_LOOKS, REASON_NAMES, commanderName, signed} from './terms';
 
 export interface EntryDescription {
   player?: Player;

@@ -7,7 +7,7 @@ import type {
   Profile,
 } from '../game/types';
 import type {RecordProblem} from '../services/storage/records';
-import type {IconName} from './Icon';
+import type {IconName} from '../components/Icon';
 
 export const FORMAT_NAMES: Record<Format, string> = {
   commander: 'Commander',
