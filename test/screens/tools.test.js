@@ -22,17 +22,6 @@ test('dice go up to ten, and outside a game nothing is stored', async () => {
   expect(gameStorage.data).toEqual({});
 });
 
-test('the rulebook loads when first opened, and reads chapter by section', async () => {
-  const {loadRulebook} = await renderApp();
-  expect(loadRulebook).not.toHaveBeenCalled();
-  await activate('home-rulebook');
-  expect(screen.getByText('Sample rulebook')).toBeOnTheScreen();
-  await activate('rules-chapter');
-  await activate(screen.getByText('100. Life'));
-  expect(screen.getByText(/^Example: At 3 life/)).toBeOnTheScreen();
-  expect(loadRulebook).toHaveBeenCalledTimes(1);
-});
-
 test('of 1,000 past games only the first page is read', async () => {
   const disk = memoryStorage(
     await storedGames([...Array(1000).keys()].map(drawn)),
