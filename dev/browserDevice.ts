@@ -22,6 +22,10 @@ export const browserDevice: Device = {
         fetch(url, {headers: {Accept}, signal})
     : async url => answerAsScryfall(url),
   isOnline: async () => !live || navigator.onLine,
+  onReconnect(listener) {
+    addEventListener('online', listener);
+    return () => removeEventListener('online', listener);
+  },
   // A page cannot empty the browser's image cache.
   clearImageCache: async () => {},
   loadRulebook,

@@ -1,6 +1,6 @@
 import type {Device} from '../types/device';
 import CachedImage, {clearImageCache} from './CachedImage';
-import {isOnline} from './connectivity';
+import {isOnline, onReconnect} from './connectivity';
 import Gradient from './Gradient';
 import {hapticTick} from './haptics';
 import {setKeepAwake} from './keepAwake';
@@ -13,6 +13,7 @@ export const phone: Device = {
   cardStorage,
   fetch: (url, init) => fetch(url, init),
   isOnline,
+  onReconnect,
   clearImageCache,
   loadRulebook,
   loadCamera: async () => (await import('./camera')).camera,

@@ -16,6 +16,10 @@ export interface CardLibrary {
   source: CardSource;
   recentCards: RecentList<Card>;
   recentSearches: RecentList<RecentSearch>;
+  /** Changes whenever artwork is chosen, even the same again. */
+  artwork: StoreApi<{chosen?: string}>;
+  /** Says whether it worked. */
+  clearCache(): Promise<boolean>;
 }
 
 export const createCardLibrary = (device: Device): CardLibrary => {
@@ -40,5 +44,11 @@ export const createCardLibrary = (device: Device): CardLibrary => {
       StoredSearch,
       ({query}) => fold(query),
     ),
+    artwork: createStore(() => ({})),
+    clearCache: () =>
+      Promise.all([device.cardStorage.clear(), device.clearImageCache()]).then(
+        () => true,
+        () => false,
+      ),
   };
 };

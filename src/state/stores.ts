@@ -37,8 +37,6 @@ export interface Stores {
   load(): Promise<void>;
   /** The app is leaving the screen, and may not be given time again. */
   suspend(): Promise<void>;
-  /** Says whether it worked. */
-  clearCache(): Promise<boolean>;
   /** A haptic tick, if they are on. */
   tick(): void;
 }
@@ -73,27 +71,22 @@ export const createStores = (device: Device): Stores => {
     }
   });
 
-  const clearCache = (): Promise<boolean> =>
-    Promise.all([device.cardStorage.clear(), device.clearImageCache()]).then(
-      () => true,
-      () => false,
-    );
+  const cards = createCardLibrary(device);
 
   // When the phone is full, cached cards give up their room to the game.
   storage.subscribe(({saved}, was) => {
     if (was.saved && !saved) {
-      clearCache();
+      cards.clearCache();
     }
   });
 
   return {
     device,
-    clearCache,
     archive,
     holds,
     storage,
     games,
-    cards: createCardLibrary(device),
+    cards,
     settings,
     group,
     async load() {

@@ -31,6 +31,8 @@ export interface Device {
     init: {headers: Record<string, string>; signal: AbortSignal},
   ): Promise<Response>;
   isOnline(): Promise<boolean>;
+  /** Tells when the connection returns or moves to another network. Returns the way to stop. */
+  onReconnect(listener: () => void): () => void;
   clearImageCache(): Promise<void>;
   loadCamera(): Promise<Camera>;
   loadRulebook(): Promise<Rulebook>;

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {FlatList} from 'react-native';
 import {answerAsScryfall} from '../../dev/cards/sampleService';
 import {memoryStorage} from '../support/memoryStorage';
@@ -144,6 +144,25 @@ test('artwork is credited, can be removed, and falls back to the colour', async 
     0,
     null,
   ]);
+});
+
+test('a picture that failed is tried again when the connection returns, and artwork also when chosen again', async () => {
+  const {onReconnect} = await startGame();
+  const failAndReconnect = () => {
+    fireEvent(pictures().at(-1), 'error');
+    const whileFailed = pictures().length;
+    act(onReconnect.mock.lastCall[0]);
+    return [whileFailed, pictures().length];
+  };
+  await pickArtwork();
+  expect(onReconnect).not.toHaveBeenCalled();
+  expect(failAndReconnect()).toEqual([0, 1]);
+  fireEvent(pictures()[0], 'error');
+  await pickArtwork();
+  expect(screen.getByTestId('credit-0')).toBeOnTheScreen();
+  await activate('table-menu', 'menu-home', 'home-search');
+  await search('kettle');
+  expect(failAndReconnect()).toEqual([0, 1]);
 });
 
 test('Clear cache empties the cards and leaves games, settings and artwork', async () => {

@@ -8,6 +8,7 @@ export const fakeDevice = (overrides = {}) => ({
   cardStorage: memoryStorage(),
   fetch: jest.fn(async url => answerAsScryfall(url)),
   isOnline: jest.fn(async () => true),
+  onReconnect: jest.fn(() => () => {}),
   clearImageCache: jest.fn(),
   loadRulebook: jest.fn(async () => SAMPLE_RULEBOOK),
   hapticTick: jest.fn(),

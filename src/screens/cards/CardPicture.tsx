@@ -1,7 +1,7 @@
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {StyleProp, ViewStyle} from 'react-native';
 import Icon from '../../components/Icon';
+import {usePicture} from '../../components/usePicture';
 import {useStores} from '../../state/hooks';
 import {colors, common} from '../../theme';
 
@@ -12,11 +12,11 @@ interface CardPictureProps {
 
 const CardPicture = ({uri, style}: CardPictureProps) => {
   const {CachedImage} = useStores().device;
-  const [failed, setFailed] = useState<string>();
+  const picture = usePicture(uri);
   return (
     <View aria-hidden style={[common.centre, styles.picture, style]}>
-      {uri && uri !== failed ? (
-        <CachedImage uri={uri} fit="contain" onError={() => setFailed(uri)} />
+      {picture ? (
+        <CachedImage {...picture} fit="contain" />
       ) : (
         <Icon name="image-off-outline" color={colors.placeholder} />
       )}

@@ -21,7 +21,7 @@ import Rulings from './Rulings';
 
 const CardScreen = ({navigation, route}: RouteProps<'Card'>) => {
   const {ref, pickFor} = route.params;
-  const {games} = useStores();
+  const {games, cards} = useStores();
   const {data: card, error, refetch} = useCard(ref);
   if (!card) {
     return (
@@ -42,6 +42,7 @@ const CardScreen = ({navigation, route}: RouteProps<'Card'>) => {
       playerId,
       changes: {artCardId: card.id, artUrl: imageArtCrop, artist},
     });
+    cards.artwork.setState({chosen: imageArtCrop});
     navigation.popTo('Table');
   };
   const [front] = card.faces;

@@ -22,7 +22,7 @@ const CACHE_STATES = {
 } as const;
 
 const AppSettingsScreen = () => {
-  const {settings, clearCache} = useStores();
+  const {settings, cards} = useStores();
   const {defaultFormat, keepAwake, haptics} = useStore(settings);
   const [cache, setCache] = useState<keyof typeof CACHE_STATES>('idle');
   return (
@@ -64,7 +64,7 @@ const AppSettingsScreen = () => {
               <Icon name={CACHE_STATES[cache].icon} color={colors.textMuted} />
             }
             onPress={async () =>
-              setCache((await clearCache()) ? 'cleared' : 'failed')
+              setCache((await cards.clearCache()) ? 'cleared' : 'failed')
             }
             style={common.card}
           />

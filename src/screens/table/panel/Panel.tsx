@@ -1,5 +1,6 @@
-import {memo, useState} from 'react';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {usePicture} from '../../../components/usePicture';
 import {placeStyle, seenSize} from '../../../seating/places';
 import type {Place} from '../../../seating/places';
 import HoldArea from '../../../touch/HoldArea';
@@ -20,8 +21,7 @@ interface PanelProps {
 
 const Panel = ({player, place, onOpenSheet}: PanelProps) => {
   const {id, seat, name, color, artUrl} = player;
-  const [failedUrl, setFailedUrl] = useState<string>();
-  const showsArt = artUrl !== undefined && artUrl !== failedUrl;
+  const art = usePicture(artUrl);
   const size = seenSize(place);
   const target = useGaugeSteps({type: 'life', playerId: id});
   const half = {target, width: size.width, height: size.height / 2};
@@ -29,13 +29,7 @@ const Panel = ({player, place, onOpenSheet}: PanelProps) => {
     <View
       testID={`panel-${seat}`}
       style={[placeStyle(place), styles.panel, {backgroundColor: color}]}>
-      {showsArt && (
-        <Artwork
-          uri={artUrl}
-          color={color}
-          onError={() => setFailedUrl(artUrl)}
-        />
-      )}
+      {art && <Artwork {...art} color={color} />}
       <OutVeil playerId={id} />
       <HoldArea
         {...half}
@@ -54,7 +48,7 @@ const Panel = ({player, place, onOpenSheet}: PanelProps) => {
       <PanelFace
         player={player}
         size={size}
-        credit={showsArt ? artCredit(player) : undefined}
+        credit={art && artCredit(player)}
       />
       <SheetButton
         player={player}
