@@ -1,7 +1,7 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import type {Device} from '../src/types/device';
 import {answerAsScryfall} from './cards/sampleService';
-import {CachedImage, Gradient} from './pictures';
+import {CachedImage, Gradient, readCachedImage} from './pictures';
 import {loadRulebook} from './rulebook';
 import {typedCamera} from './typedCamera';
 import {setKeepAwake} from './wakeLock';
@@ -16,6 +16,7 @@ export const browserDevice: Device = {
   cardStorage: createAsyncStorage(
     live ? 'tallyward-cards' : 'tallyward-sample-cards',
   ),
+  artworkStorage: createAsyncStorage('tallyward-artwork'),
   fetch: live
     ? // A browser sends its own User-Agent.
       (url, {headers: {Accept}, signal}) =>
@@ -26,6 +27,7 @@ export const browserDevice: Device = {
     addEventListener('online', listener);
     return () => removeEventListener('online', listener);
   },
+  readCachedImage,
   // A page cannot empty the browser's image cache.
   clearImageCache: async () => {},
   loadRulebook,

@@ -1,5 +1,13 @@
 import type {CachedImageProps, GradientProps} from '../src/types/device';
 
+export const readCachedImage = (
+  uri: string,
+): Promise<ArrayBuffer | undefined> =>
+  fetch(uri, {cache: 'force-cache'}).then(
+    response => (response.ok ? response.arrayBuffer() : undefined),
+    () => undefined,
+  );
+
 export const CachedImage = ({uri, fit, onError}: CachedImageProps) => (
   <img
     alt=""

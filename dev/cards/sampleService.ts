@@ -3,14 +3,16 @@ import {SAMPLE_CARDS, SAMPLE_RULINGS} from './sampleCards';
 
 const PAGE_SIZE = 20;
 
-const matching = (query: string): typeof SAMPLE_CARDS =>
-  SAMPLE_CARDS.filter(({name}) =>
+type Cards = {id: string; name: string}[];
+
+const matching = (cards: Cards, query: string): Cards =>
+  cards.filter(({name}) =>
     fold(query)
       .split(' ')
       .every(word => fold(name).includes(word)),
   );
 
-const searchPage = (url: URL, found: typeof SAMPLE_CARDS): object => {
+const searchPage = (url: URL, found: Cards): object => {
   const page = Number(url.searchParams.get('page') ?? 1);
   url.searchParams.set('page', String(page + 1));
   const has_more = page * PAGE_SIZE < found.length;
@@ -21,9 +23,14 @@ const searchPage = (url: URL, found: typeof SAMPLE_CARDS): object => {
   };
 };
 
-const bodyFor = (url: URL): object | undefined => {
+const bodyFor = (cards: Cards, url: URL): object | undefined => {
   const [, , endpoint, rulings] = url.pathname.split('/');
+  const exact = url.searchParams.get('exact');
+  if (exact) {
+    return cards.find(({name}) => fold(name) === fold(exact));
+  }
   const found = matching(
+    cards,
     url.searchParams.get('q') ?? url.searchParams.get('fuzzy') ?? '',
   );
   switch (endpoint) {
@@ -34,7 +41,7 @@ const bodyFor = (url: URL): object | undefined => {
     case 'named':
       return found.length === 1 ? found[0] : undefined;
     default: {
-      const card = SAMPLE_CARDS.find(({id}) => id === endpoint);
+      const card = cards.find(({id}) => id === endpoint);
       return card && rulings
         ? {
             data: (SAMPLE_RULINGS[card.name] ?? []).map(comment => ({
@@ -48,13 +55,17 @@ const bodyFor = (url: URL): object | undefined => {
   }
 };
 
-/** Answers the real client from the sample cards. */
-export const answerAsScryfall = (url: string): Response => {
-  const body = bodyFor(new URL(url));
-  return body
-    ? Response.json(body)
-    : Response.json(
-        {object: 'error', code: 'not_found', details: 'No match.'},
-        {status: 404},
-      );
-};
+/** Answers the real client from these cards. */
+export const scryfallOf =
+  (cards: Cards) =>
+  (url: string): Response => {
+    const body = bodyFor(cards, new URL(url));
+    return body
+      ? Response.json(body)
+      : Response.json(
+          {object: 'error', code: 'not_found', details: 'No match.'},
+          {status: 404},
+        );
+  };
+
+export const answerAsScryfall = scryfallOf(SAMPLE_CARDS);

@@ -3,6 +3,15 @@ import FastImage from 'react-native-fast-image';
 import {CARD_HEADERS} from '../services/cards/headers';
 import type {CachedImageProps} from '../types/device';
 
+export const readCachedImage = async (
+  uri: string,
+): Promise<ArrayBuffer | undefined> => {
+  const file = await FastImage.getCachePath({uri, cache: 'cacheOnly'});
+  return file.ok
+    ? (await fetch(`file://${file.path}`)).arrayBuffer()
+    : undefined;
+};
+
 export const clearImageCache = async (): Promise<void> => {
   await Promise.all([FastImage.clearMemoryCache(), FastImage.clearDiskCache()]);
 };

@@ -1,19 +1,21 @@
 import type {Device} from '../types/device';
-import CachedImage, {clearImageCache} from './CachedImage';
+import CachedImage, {clearImageCache, readCachedImage} from './CachedImage';
 import {isOnline, onReconnect} from './connectivity';
 import Gradient from './Gradient';
 import {hapticTick} from './haptics';
 import {setKeepAwake} from './keepAwake';
 import {randomBytes} from './random';
 import {loadRulebook} from './rulebook';
-import {cardStorage, gameStorage} from './storage';
+import {artworkStorage, cardStorage, gameStorage} from './storage';
 
 export const phone: Device = {
   gameStorage,
   cardStorage,
+  artworkStorage,
   fetch: (url, init) => fetch(url, init),
   isOnline,
   onReconnect,
+  readCachedImage,
   clearImageCache,
   loadRulebook,
   loadCamera: async () => (await import('./camera')).camera,

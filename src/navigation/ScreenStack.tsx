@@ -16,6 +16,7 @@ import ScanScreen from '../screens/scan/ScanScreen';
 import AppSettingsScreen from '../screens/settings/AppSettingsScreen';
 import SetupScreen from '../screens/setup/SetupScreen';
 import TableScreen from '../screens/table/TableScreen';
+import {nameOf} from '../state/cards';
 import {colors} from '../theme';
 import type {Routes} from './routes';
 
@@ -104,7 +105,11 @@ const ScreenStack = ({navigationRef}: ScreenStackProps) => (
           title: route.params ? 'Choose artwork' : 'Card search',
         })}
       />
-      <Stack.Screen name="Card" getComponent={() => CardScreen} />
+      <Stack.Screen
+        name="Card"
+        getComponent={() => CardScreen}
+        options={({route}) => ({title: nameOf(route.params.ref)})}
+      />
       <Stack.Screen name="Scan" getComponent={() => ScanScreen} />
     </Stack.Navigator>
   </NavigationContainer>

@@ -71,7 +71,12 @@ export const createStores = (device: Device): Stores => {
     }
   });
 
-  const cards = createCardLibrary(device);
+  const cards = createCardLibrary(device, () =>
+    [
+      ...group.getState().profiles,
+      ...(games.getState().session?.game.players ?? []),
+    ].flatMap(({artUrl}) => artUrl ?? []),
+  );
 
   // When the phone is full, cached cards give up their room to the game.
   storage.subscribe(({saved}, was) => {

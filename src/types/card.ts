@@ -56,6 +56,8 @@ export interface CardSource {
     signal?: AbortSignal,
   ): Promise<ResultPage>;
   named(fuzzyName: string, signal?: AbortSignal): Promise<Card>;
+  /** The card with just this name, or none. */
+  exactly(name: string, signal?: AbortSignal): Promise<Card[]>;
   byId(id: string, signal?: AbortSignal): Promise<Card>;
   rulings(id: string, signal?: AbortSignal): Promise<Ruling[]>;
 }

@@ -26,6 +26,7 @@ export interface KeyValueStorage {
 export interface Device {
   gameStorage: KeyValueStorage;
   cardStorage: KeyValueStorage;
+  artworkStorage: KeyValueStorage;
   fetch(
     url: string,
     init: {headers: Record<string, string>; signal: AbortSignal},
@@ -33,6 +34,8 @@ export interface Device {
   isOnline(): Promise<boolean>;
   /** Tells when the connection returns or moves to another network. Returns the way to stop. */
   onReconnect(listener: () => void): () => void;
+  /** An image's file, if the image cache holds it. */
+  readCachedImage(uri: string): Promise<ArrayBuffer | undefined>;
   clearImageCache(): Promise<void>;
   loadCamera(): Promise<Camera>;
   loadRulebook(): Promise<Rulebook>;

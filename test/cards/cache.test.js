@@ -13,6 +13,7 @@ test.each([
   ['search', 'Bolt'],
   ['suggest', 'Bo'],
   ['named', 'Kettle'],
+  ['exactly', 'No Such Card'],
   ['byId', 'card-0'],
   ['rulings', 'card-0'],
 ])(
@@ -30,6 +31,25 @@ test.each([
     expect(source[call]).toHaveBeenCalledTimes(2);
     source.error = new CardError('notFound');
     await expect(cached[call](subject)).rejects.toBe(source.error);
+  },
+);
+
+test.each([
+  ['search', 'bolt'],
+  ['named', 'kettle'],
+  ['byId', 'card-0'],
+])(
+  'offline, a card that %s stored opens by its name or id',
+  async (call, subject) => {
+    const source = fakeCardSource();
+    const cached = withCache(source, createCache(memoryStorage()));
+    await cached[call](subject);
+    source.offline = true;
+    expect(await cached.named('KETTLE BOLT')).toEqual(RECORDS[0]);
+    expect(await cached.byId('card-0')).toEqual(RECORDS[0]);
+    await expect(cached.named('Bolt')).rejects.toMatchObject({
+      failure: 'unavailable',
+    });
   },
 );
 
@@ -59,15 +79,17 @@ test.each([
   [400, 10],
   [30, 500_000],
 ])(
-  'after %d entries of %d characters the cache is within its caps',
+  'after %d entries of %d characters the cache is within its caps, and has what must last',
   async (count, size) => {
     const storage = memoryStorage({unlisted: 'x'});
-    const cache = createCache(storage);
+    const cache = createCache(storage, ['lasting']);
+    cache.put('lasting', 'x'.repeat(size));
     for (let entry = 1; entry <= count; entry++) {
       cache.put(`entry${entry}`, 'x'.repeat(size));
     }
     cache.put('huge', '語'.repeat(400_000));
     expect(await cache.get(`entry${count}`, v.string())).toHaveLength(size);
+    expect(await cache.get('lasting', v.string())).toHaveLength(size);
     expect(
       ['entry1', 'huge', 'unlisted'].filter(key => key in storage.data),
     ).toEqual([]);

@@ -12,15 +12,16 @@ const hang = (_, {signal}) =>
 const connect = (...replies) => {
   const start = performance.now();
   const sentAt = [];
+  const traffic = {};
   const network = {
     fetch: jest.fn(async (url, init) => {
       sentAt.push(performance.now() - start);
       return (replies.shift() ?? answerAsScryfall)(url, init);
     }),
     isOnline: jest.fn(async () => true),
-    onWaiting: jest.fn(),
+    onTraffic: change => Object.assign(traffic, change),
   };
-  return {...network, sentAt, client: createScryfall(network)};
+  return {...network, sentAt, traffic, client: createScryfall(network)};
 };
 
 const settle = async (...calls) => {
@@ -90,14 +91,14 @@ test('nothing is sent offline, past 1,000 characters, to another host, or when n
 test.each([
   ['one 503', [status(503)], 'ok', [0, 1000]],
   ['two 500s', [status(500), status(500)], 'unavailable', [0, 1000]],
-  ['a bare 429', [status(429)], 'ok', [0, 30_000]],
+  ['a bare 429', [status(429)], 'ok', [0, 60_000]],
   [
     'a 429 with Retry-After',
-    [status(429, {'Retry-After': '60'})],
+    [status(429, {'Retry-After': '30'})],
     'ok',
-    [0, 60_000],
+    [0, 30_000],
   ],
-  ['two 429s', [status(429), status(429)], 'unavailable', [0, 30_000]],
+  ['two 429s', [status(429), status(429)], 'unavailable', [0, 60_000]],
   ['a 404', [status(404)], 'notFound', [0]],
   [
     'a dropped connection',
@@ -119,12 +120,22 @@ test.each([
 });
 
 test('a 429 stops every request, and says so until it is over', async () => {
-  const {client, sentAt, onWaiting} = connect(status(429));
+  const {client, sentAt, traffic} = connect(status(429));
   const calls = [client.search('bolt'), client.suggest('bo')];
-  await jest.advanceTimersByTimeAsync(29_999);
-  expect([sentAt, onWaiting.mock.calls]).toEqual([[0], [[true]]]);
+  await jest.advanceTimersByTimeAsync(59_999);
+  expect([sentAt, traffic]).toEqual([[0], {paused: true, lookingUp: true}]);
   expect(await settle(...calls)).toEqual(['ok', 'ok']);
-  expect(onWaiting).toHaveBeenLastCalledWith(false);
+  expect(traffic).toEqual({paused: false, lookingUp: false});
+});
+
+test('a look-up that is dropped during a pause no longer counts as under way', async () => {
+  const {client, traffic} = connect(status(429));
+  const wish = new AbortController();
+  const call = client.search('bolt', undefined, wish.signal);
+  await jest.advanceTimersByTimeAsync(5000);
+  wish.abort();
+  expect(traffic).toEqual({paused: true, lookingUp: false});
+  expect(await settle(call)).toEqual(['unavailable']);
 });
 
 test('a request times out at 10 s', async () => {

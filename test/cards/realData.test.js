@@ -8,6 +8,7 @@ const answering = body =>
   createScryfall({
     fetch: async () => Response.json(body, {status: body.status ?? 200}),
     isOnline: async () => true,
+    onTraffic: () => {},
   });
 
 const TWO_SIDED = [

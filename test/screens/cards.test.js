@@ -1,6 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {FlatList} from 'react-native';
-import {answerAsScryfall} from '../../dev/cards/sampleService';
+import {SAMPLE_CARDS} from '../../dev/cards/sampleCards';
+import {answerAsScryfall, scryfallOf} from '../../dev/cards/sampleService';
 import {memoryStorage} from '../support/memoryStorage';
 import {
   activate,
@@ -18,8 +19,10 @@ const search = async text => {
   fireEvent(screen.getByTestId('search-input'), 'submitEditing');
   await pass(600);
 };
-const openSearch = async () => {
-  const device = await renderApp();
+const openSearch = async (cards = SAMPLE_CARDS) => {
+  const device = await renderApp({
+    fetch: jest.fn(async url => scryfallOf(cards)(url)),
+  });
   await activate('home-search');
   return device;
 };
@@ -29,6 +32,8 @@ const pickArtwork = async () => {
   await activate('card-result', 'use-as-background');
 };
 const pictures = () => screen.UNSAFE_queryAllByType('CachedImage');
+const listed = () =>
+  screen.UNSAFE_getByType(FlatList).props.data.map(({name}) => name);
 
 test('suggestions start at 2 characters, 300 ms after the last key', async () => {
   const {fetch} = await openSearch();
@@ -58,6 +63,21 @@ test('suggestions start at 2 characters, 300 ms after the last key', async () =>
   );
 });
 
+test('while suggestions hang there is progress, and no row of the last query', async () => {
+  const {fetch} = await openSearch();
+  type('bolt');
+  await pass(400);
+  expect(screen.getAllByTestId('card-suggestion')).toHaveLength(5);
+  expect(screen.queryByLabelText('Loading')).toBeNull();
+  fetch.mockReturnValueOnce(new Promise(() => {}));
+  type('puddle');
+  for (const pause of [0, 5000]) {
+    await pass(pause);
+    expect(screen.queryByTestId('card-suggestion')).toBeNull();
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  }
+});
+
 test('a late reply never replaces a newer one', async () => {
   const {fetch} = await openSearch();
   fetch.mockImplementationOnce(
@@ -72,14 +92,13 @@ test('a late reply never replaces a newer one', async () => {
   expect(screen.getByTestId('card-result')).toHaveTextContent(/Puddle Oracle/);
 });
 
-test('results page on scroll', async () => {
-  await openSearch();
+test('results page on scroll, and an exact name from the last page comes first and once', async () => {
+  await openSearch([...SAMPLE_CARDS, {id: 'exact', name: 'E'}]);
   await search('e');
-  const list = () => screen.UNSAFE_getByType(FlatList);
-  expect(list().props.data).toHaveLength(20);
-  fireEvent(list(), 'endReached');
+  expect([listed()[0], listed().length]).toEqual(['E', 21]);
+  fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
   await pass(600);
-  expect(list().props.data).toHaveLength(28);
+  expect([listed().lastIndexOf('E'), listed().length]).toEqual([0, 29]);
 });
 
 test('each way a search can fail has its message, and offline the recent cards show', async () => {
@@ -94,7 +113,7 @@ test('each way a search can fail has its message, and offline the recent cards s
   fetch.mockResolvedValueOnce(Response.json({}, {status: 429}));
   await search('kettle');
   expect(screen.getByText('Waiting for Scryfall')).toBeOnTheScreen();
-  await pass(30_000);
+  await pass(60_000);
   isOnline.mockResolvedValueOnce(false);
   await search('puddle');
   await pass(10);
@@ -106,6 +125,86 @@ test('each way a search can fail has its message, and offline the recent cards s
   type('');
   await pass(10);
   expect(screen.getAllByTestId('recent-search')).toHaveLength(2);
+});
+
+test('after two 429s nothing is promised, until the search is tried again', async () => {
+  const {fetch} = await openSearch();
+  const refuse = async () => Response.json({}, {status: 429});
+  const promise = () => screen.queryByText(/carry on by itself/);
+  fetch.mockImplementationOnce(refuse).mockImplementationOnce(refuse);
+  await search('kettle');
+  expect(promise()).toBeOnTheScreen();
+  await pass(60_000);
+  expect(promise()).toBeNull();
+  expect(screen.getByText('Scryfall asked for a pause')).toBeOnTheScreen();
+  await activate(screen.getByRole('button', {name: 'Try again'}));
+  expect(promise()).toBeOnTheScreen();
+  await pass(60_000);
+  expect(listed()).toEqual(['Kettle Bolt']);
+  expect(screen.queryByText(/pause/)).toBeNull();
+});
+
+test('offline, the suggestion of a card that was read opens it', async () => {
+  const {isOnline} = await openSearch();
+  await search('kettle');
+  await activate('card-result');
+  await goBack();
+  type('ket');
+  await pass(400);
+  isOnline.mockResolvedValue(false);
+  await activate('card-suggestion');
+  expect(screen.getByText(/Untap a Food/)).toBeOnTheScreen();
+});
+
+test('cards that were read lead the recent cards, however many were found since', async () => {
+  const {isOnline} = await openSearch();
+  for (const query of ['chimney', 'picnic']) {
+    await search(query);
+    await activate('card-result');
+    await goBack();
+  }
+  for (const {name} of SAMPLE_CARDS.slice(0, 25)) {
+    await search(name);
+  }
+  isOnline.mockResolvedValue(false);
+  await search('zzz');
+  await pass(10);
+  expect(listed().slice(0, 3)).toEqual([
+    'Picnic Truce',
+    'Chimney Drake',
+    SAMPLE_CARDS[24].name,
+  ]);
+});
+
+test('a card is headed by its name, draws its symbols, and ends with legalities', async () => {
+  await openSearch();
+  await search('orchard');
+  await activate('card-result');
+  expect(
+    screen.UNSAFE_getAllByType('RNSScreenStackHeaderConfig').at(-1),
+  ).toHaveProp('title', 'Orchard at Low Tide');
+  expect(screen.getByLabelText(/T: Add/)).toHaveTextContent(
+    /first turn\. T: Add G or U\.$/,
+  );
+  expect(screen.getAllByTestId('symbol')).toHaveLength(3);
+  expect(
+    screen.getAllByRole('heading').map(({props}) => props.children),
+  ).toEqual(['Orchard at Low Tide', 'Rulings', 'Related cards', 'Legalities']);
+});
+
+test('a tablet’s card picture is 340 by 474', async () => {
+  await openSearch();
+  fireEvent(screen.UNSAFE_getByType('RNCSafeAreaProvider'), 'insetsChange', {
+    nativeEvent: {
+      frame: {x: 0, y: 0, width: 820, height: 1180},
+      insets: {top: 24, right: 0, bottom: 20, left: 0},
+    },
+  });
+  await search('kettle');
+  await activate('card-result');
+  expect(
+    screen.getAllByTestId('card-picture', {includeHiddenElements: true}).at(-1),
+  ).toHaveStyle({width: 340, height: 474});
 });
 
 test('a card shows all its faces, and its related cards without itself', async () => {
@@ -180,6 +279,26 @@ test('Clear cache empties the cards and leaves games, settings and artwork', asy
   expect([cardStorage.data, gameStorage.data]).toEqual([{}, before]);
   expect(clearImageCache).toHaveBeenCalled();
   expect(screen.getByText('Cache cleared')).toBeOnTheScreen();
+});
+
+test('after Clear cache, artwork that cannot be loaded is drawn from its copy', async () => {
+  await startGame({readCachedImage: async () => Uint8Array.of(1, 2, 3).buffer});
+  await pickArtwork();
+  await activate(
+    'table-menu',
+    'menu-home',
+    'home-settings',
+    'settings-clear-cache',
+  );
+  await goBack();
+  await activate('home-resume');
+  const afterFailing = async () => {
+    fireEvent(pictures()[0], 'error');
+    await pass(10);
+    return pictures().map(({props}) => props.uri);
+  };
+  expect(await afterFailing()).toEqual(['data:image/jpeg;base64,AQID']);
+  expect(await afterFailing()).toEqual([]);
 });
 
 test('the card cache makes room when a game cannot be saved', async () => {

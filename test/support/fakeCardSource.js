@@ -28,6 +28,7 @@ export const fakeCardSource = () => {
       query => matching(query).length && {cards: matching(query), warnings: []},
     ),
     named: serve(name => matching(name)[0]),
+    exactly: serve(name => RECORDS.filter(card => card.name === name)),
     byId: serve(id => RECORDS.find(card => card.id === id)),
     rulings: serve(() => [
       {source: 'wotc', publishedAt: '2026-01-01', comment: 'It works.'},

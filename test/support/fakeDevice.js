@@ -6,9 +6,11 @@ import {memoryStorage} from './memoryStorage';
 export const fakeDevice = (overrides = {}) => ({
   gameStorage: memoryStorage(),
   cardStorage: memoryStorage(),
+  artworkStorage: memoryStorage(),
   fetch: jest.fn(async url => answerAsScryfall(url)),
   isOnline: jest.fn(async () => true),
   onReconnect: jest.fn(() => () => {}),
+  readCachedImage: jest.fn(),
   clearImageCache: jest.fn(),
   loadRulebook: jest.fn(async () => SAMPLE_RULEBOOK),
   hapticTick: jest.fn(),

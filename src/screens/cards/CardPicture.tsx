@@ -1,5 +1,4 @@
 import {StyleSheet, View} from 'react-native';
-import type {StyleProp, ViewStyle} from 'react-native';
 import Icon from '../../components/Icon';
 import {usePicture} from '../../components/usePicture';
 import {useStores} from '../../state/hooks';
@@ -7,14 +6,24 @@ import {colors, common} from '../../theme';
 
 interface CardPictureProps {
   uri?: string;
-  style: StyleProp<ViewStyle>;
+  width: number;
 }
 
-const CardPicture = ({uri, style}: CardPictureProps) => {
+/** Worked out here, since on a phone `aspectRatio` takes no account of `maxWidth`. */
+const cardShape = (width: number) => ({
+  width,
+  height: Math.round((width * 680) / 488),
+  borderRadius: width / 22,
+});
+
+const CardPicture = ({uri, width}: CardPictureProps) => {
   const {CachedImage} = useStores().device;
   const picture = usePicture(uri);
   return (
-    <View aria-hidden style={[common.centre, styles.picture, style]}>
+    <View
+      testID="card-picture"
+      aria-hidden
+      style={[common.centre, styles.picture, cardShape(width)]}>
       {picture ? (
         <CachedImage {...picture} fit="contain" />
       ) : (
@@ -26,7 +35,7 @@ const CardPicture = ({uri, style}: CardPictureProps) => {
 
 const styles = StyleSheet.create({
   picture: {
-    aspectRatio: 488 / 680,
+    alignSelf: 'center',
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },

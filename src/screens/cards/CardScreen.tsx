@@ -1,5 +1,6 @@
 import {Fragment} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import Button from '../../components/Button';
 import Footer from '../../components/Footer';
 import Section from '../../components/Section';
@@ -23,6 +24,10 @@ const CardScreen = ({navigation, route}: RouteProps<'Card'>) => {
   const {ref, pickFor} = route.params;
   const {games, cards} = useStores();
   const {data: card, error, refetch} = useCard(ref);
+  const pictureWidth = Math.min(
+    340,
+    Math.round(useSafeAreaFrame().width * 0.78),
+  );
   if (!card) {
     return (
       <Screen>
@@ -52,7 +57,7 @@ const CardScreen = ({navigation, route}: RouteProps<'Card'>) => {
       {card.faces.map((face, index) => (
         <Fragment key={index}>
           {!!face.imageNormal && (
-            <CardPicture uri={face.imageNormal} style={styles.picture} />
+            <CardPicture uri={face.imageNormal} width={pictureWidth} />
           )}
           <FaceText face={face} />
           {!!pickFor && face !== front && !!face.imageArtCrop && (
@@ -63,7 +68,6 @@ const CardScreen = ({navigation, route}: RouteProps<'Card'>) => {
           )}
         </Fragment>
       ))}
-      <Legalities legalities={card.legalities} />
       <Section label="Rulings">
         <Rulings cardId={card.id} />
       </Section>
@@ -82,12 +86,14 @@ const CardScreen = ({navigation, route}: RouteProps<'Card'>) => {
         data={card.related}
         keyExtractor={(_, index) => String(index)}
         ListHeaderComponent={details}
+        ListFooterComponent={<Legalities legalities={card.legalities} />}
+        ListFooterComponentStyle={common.padded}
         renderItem={({item: {id, name, typeLine}}) => (
           <Row
             testID="related-card"
             title={name}
             subtitle={typeLine}
-            onPress={() => navigation.push('Card', {ref: {id}, pickFor})}
+            onPress={() => navigation.push('Card', {ref: {id, name}, pickFor})}
             style={common.ruled}
           />
         )}
@@ -118,7 +124,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     gap: space.xl,
   },
-  picture: {width: '86%', maxWidth: 340, alignSelf: 'center', borderRadius: 14},
 });
 
 export default CardScreen;

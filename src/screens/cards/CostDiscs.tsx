@@ -1,5 +1,6 @@
 import {StyleSheet, Text, View} from 'react-native';
-import {colors, common, fonts, manaColors, radius, type} from '../../theme';
+import {type} from '../../theme';
+import SymbolDisc from './SymbolDisc';
 
 interface CostDiscsProps {
   /** Such as "{2}{W/U} // {10}". */
@@ -15,31 +16,15 @@ const CostDiscs = ({cost}: CostDiscsProps) => {
       accessible
       aria-label={`Cost ${symbols.join(' ')}`}
       style={styles.cost}>
-      {symbols.map((symbol, index) => {
-        if (symbol === '//') {
-          return (
-            <Text key={index} style={type.caption}>
-              {symbol}
-            </Text>
-          );
-        }
-        const [only = manaColors.generic, second] = [...symbol].flatMap(
-          letter => manaColors[letter] ?? [],
-        );
-        return (
-          <View
-            key={index}
-            style={[
-              common.centre,
-              styles.disc,
-              {backgroundColor: second ? manaColors.hybrid : only},
-            ]}>
-            <Text maxFontSizeMultiplier={1.5} style={styles.symbol}>
-              {symbol}
-            </Text>
-          </View>
-        );
-      })}
+      {symbols.map((symbol, index) =>
+        symbol === '//' ? (
+          <Text key={index} style={type.caption}>
+            {symbol}
+          </Text>
+        ) : (
+          <SymbolDisc key={index} symbol={symbol} />
+        ),
+      )}
     </View>
   );
 };
@@ -52,13 +37,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 3,
   },
-  disc: {
-    minWidth: 22,
-    minHeight: 22,
-    paddingHorizontal: 4,
-    borderRadius: radius.round,
-  },
-  symbol: {color: colors.onBright, fontFamily: fonts.display, fontSize: 14},
 });
 
 export default CostDiscs;

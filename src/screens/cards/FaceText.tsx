@@ -2,6 +2,7 @@ import {StyleSheet, Text, View} from 'react-native';
 import {common, type} from '../../theme';
 import type {CardFace} from '../../types/card';
 import CostDiscs from './CostDiscs';
+import RulesText from './RulesText';
 
 interface FaceTextProps {
   face: CardFace;
@@ -26,11 +27,7 @@ const FaceText = ({face}: FaceTextProps) => {
       )}
       {!!face.oracleText && (
         <View style={[common.card, common.padded]}>
-          {face.oracleText.split('\n').map((ability, index) => (
-            <Text key={index} selectable style={type.prose}>
-              {ability}
-            </Text>
-          ))}
+          <RulesText text={face.oracleText} />
         </View>
       )}
       {stats.map(([label, value]) => (

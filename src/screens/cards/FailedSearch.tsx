@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import Section from '../../components/Section';
 import List from '../../components/List';
 import {failureOf} from '../../services/cards/cardError';
-import {useCardLibrary, useRecent} from '../../state/cards';
+import {useRecentCards} from '../../state/cards';
 import type {CardRef} from '../../state/cards';
 import {space} from '../../theme';
 import LookUpFailure from './LookUpFailure';
@@ -15,7 +15,7 @@ interface FailedSearchProps extends LookUpFailureProps {
 
 /** Without a connection, it also offers the cards seen lately. */
 const FailedSearch = ({onOpen, ...failure}: FailedSearchProps) => {
-  const recent = useRecent(useCardLibrary().recentCards) ?? [];
+  const recent = useRecentCards();
   const cards = failureOf(failure.error) === 'unavailable' ? recent : [];
   return (
     <List

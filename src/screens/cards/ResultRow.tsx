@@ -21,10 +21,7 @@ const ResultRow = ({card, onOpen}: ResultRowProps) => {
       testID="card-result"
       onPress={() => onOpen({card})}
       style={[common.row, common.ruled, styles.row]}>
-      <CardPicture
-        uri={front.imageSmall ?? front.imageNormal}
-        style={styles.thumbnail}
-      />
+      <CardPicture uri={front.imageSmall ?? front.imageNormal} width={58} />
       <View style={[common.fill, common.tight]}>
         <Text style={type.strong}>{card.name}</Text>
         {!!cost && <CostDiscs cost={cost} />}
@@ -38,7 +35,6 @@ const ResultRow = ({card, onOpen}: ResultRowProps) => {
 
 const styles = StyleSheet.create({
   row: {gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.sm},
-  thumbnail: {width: 58, borderRadius: 4},
 });
 
 export default memo(ResultRow);

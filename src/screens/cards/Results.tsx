@@ -32,8 +32,6 @@ const Results = ({query, onOpen}: ResultsProps) => {
   return (
     <List
       data={data.cards}
-      // Pages cached on different days can share a card.
-      keyExtractor={(_, index) => String(index)}
       renderItem={({item}) => <ResultRow card={item} onOpen={onOpen} />}
       onEndReached={() =>
         hasNextPage && !isFetching && !error && fetchNextPage()

@@ -2,6 +2,7 @@ import {Text, View} from 'react-native';
 import Awaiting from '../../components/Awaiting';
 import {useRulings} from '../../state/cards';
 import {common, type} from '../../theme';
+import RulesText from './RulesText';
 
 interface RulingsProps {
   cardId: string;
@@ -25,9 +26,7 @@ const Rulings = ({cardId}: RulingsProps) => {
       <Text style={type.caption}>
         {publishedAt} · {SOURCES[source] ?? source}
       </Text>
-      <Text selectable style={type.prose}>
-        {comment}
-      </Text>
+      <RulesText text={comment} />
     </View>
   ));
 };

@@ -1,5 +1,5 @@
-import {useEffect, useState} from 'react';
 import {View} from 'react-native';
+import Loading from '../../components/Loading';
 import Page from '../../components/Page';
 import {failureOf} from '../../services/cards/cardError';
 import {useCardLibrary, useSuggestions} from '../../state/cards';
@@ -13,21 +13,13 @@ interface SuggestionsProps {
   onOpen: (ref: CardRef) => void;
 }
 
-const DEBOUNCE_MS = 300;
-
 const Suggestions = ({query, onSearch, onOpen}: SuggestionsProps) => {
   const {recentSearches} = useCardLibrary();
-  const [settled, setSettled] = useState('');
-  const {data, error, refetch} = useSuggestions(settled);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(query), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [query]);
+  const {data, error, isLoading, refetch} = useSuggestions(query);
 
   // By name, since a search would read the colons, quotes and brackets in one as syntax.
   const open = (name: string) => {
-    recentSearches.add([{query: settled, at: Date.now()}]);
+    recentSearches.add([{query, at: Date.now()}]);
     onOpen({name});
   };
 
@@ -43,6 +35,7 @@ const Suggestions = ({query, onSearch, onOpen}: SuggestionsProps) => {
           text={`Search for “${query}”`}
           onPress={onSearch}
         />
+        {isLoading && <Loading />}
         {data?.map(name => (
           <TextRow
             key={name}

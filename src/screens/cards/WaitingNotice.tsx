@@ -1,18 +1,30 @@
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
+import Notice from '../../components/Notice';
 import {useCardLibrary} from '../../state/cards';
 import {space} from '../../theme';
-import Notice from '../../components/Notice';
 
-const WaitingNotice = () =>
-  useStore(useCardLibrary().waiting) ? (
+const WaitingNotice = () => {
+  const {paused, lookingUp} = useStore(useCardLibrary().traffic);
+  if (!paused) {
+    return null;
+  }
+  return (
     <View style={styles.notice}>
-      <Notice
-        title="Waiting for Scryfall"
-        detail="It asked for a pause. The look-up will carry on by itself."
-      />
+      {lookingUp ? (
+        <Notice
+          title="Waiting for Scryfall"
+          detail="It asked for a pause. The look-up will carry on by itself."
+        />
+      ) : (
+        <Notice
+          title="Scryfall asked for a pause"
+          detail="A new look-up will wait until it is over."
+        />
+      )}
     </View>
-  ) : null;
+  );
+};
 
 const styles = StyleSheet.create({
   notice: {paddingHorizontal: space.lg, paddingVertical: space.xs},

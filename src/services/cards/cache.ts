@@ -15,6 +15,8 @@ const IndexSchema = v.array(v.tuple([v.string(), v.number()]));
 /** A capped store for what can be fetched again. Whatever goes wrong is a miss. */
 export interface Cache {
   get<T>(key: string, schema: Schema<T>): Promise<T | undefined>;
+  /** Every entry of this shape. */
+  all<T>(schema: Schema<T>): Promise<T[]>;
   put(key: string, value: unknown): void;
   update<T>(key: string, schema: Schema<T>, change: (value?: T) => T): void;
 }
@@ -23,7 +25,11 @@ export interface Cache {
 const sizeOf = (text: string): number =>
   text.length + 2 * text.replace(/[ -~]+/g, '').length;
 
-export const createCache = (storage: KeyValueStorage): Cache => {
+/** The oldest entries make way for new ones, except those whose keys are `lasting`. */
+export const createCache = (
+  storage: KeyValueStorage,
+  lasting: string[] = [],
+): Cache => {
   let queue: Promise<unknown> = Promise.resolve();
   const inTurn = <T>(task: () => Promise<T>): Promise<T | undefined> => {
     const result = queue.then(task).catch(() => undefined);
@@ -47,9 +53,10 @@ export const createCache = (storage: KeyValueStorage): Cache => {
       return;
     }
     const kept = new Map([[key, total]]);
-    for (const [other, size] of index) {
+    const first = index.filter(([other]) => lasting.includes(other));
+    for (const [other, size] of [...first, ...index]) {
       if (
-        other !== key &&
+        !kept.has(other) &&
         kept.size < MAX_ENTRIES &&
         total + size <= MAX_TOTAL_SIZE
       ) {
@@ -65,8 +72,15 @@ export const createCache = (storage: KeyValueStorage): Cache => {
     await storage.setMany({[key]: text, [INDEX]: encodeRecord([...kept])});
   };
 
+  const get: Cache['get'] = (key, schema) => inTurn(() => read(key, schema));
+
   return {
-    get: (key, schema) => inTurn(() => read(key, schema)),
+    get,
+    async all(schema) {
+      const index = (await get(INDEX, IndexSchema)) ?? [];
+      const values = await Promise.all(index.map(([key]) => get(key, schema)));
+      return values.filter(value => value !== undefined);
+    },
     put: (key, value) => inTurn(() => write(key, value)),
     update: (key, schema, change) =>
       inTurn(async () => write(key, change(await read(key, schema)))),

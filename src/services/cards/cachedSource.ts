@@ -1,10 +1,12 @@
 import * as v from 'valibot';
 import type {Schema} from '../../types/schema';
-import type {CardSource} from '../../types/card';
+import type {Card, CardSource} from '../../types/card';
 import {straighten} from '../text';
 import type {Cache} from './cache';
 import {failureOf} from './cardError';
+import {cardsNamed} from './cardNames';
 import {
+  CardsWithin,
   StoredCard,
   StoredNames,
   StoredPage,
@@ -41,6 +43,19 @@ export const withCache = (source: CardSource, cache: Cache): CardSource => {
     }
   };
 
+  /** With the source out of reach, a card serves however it came to be stored. */
+  const orStored =
+    (find: (cards: Card[]) => Card | undefined) =>
+    async (error: unknown): Promise<Card> => {
+      const card =
+        failureOf(error) === 'unavailable' &&
+        find((await cache.all(CardsWithin)).flat());
+      if (!card) {
+        throw error;
+      }
+      return card;
+    };
+
   return {
     suggest: (text, signal) =>
       through('suggest', text, StoredNames, () => source.suggest(text, signal)),
@@ -49,9 +64,17 @@ export const withCache = (source: CardSource, cache: Cache): CardSource => {
         source.search(query, page, signal),
       ),
     named: (name, signal) =>
-      through('named', name, StoredCard, () => source.named(name, signal)),
+      through('named', name, StoredCard, () =>
+        source.named(name, signal),
+      ).catch(orStored(cards => cardsNamed(name, cards)[0])),
+    exactly: (name, signal) =>
+      through('exactly', name, v.array(StoredCard), () =>
+        source.exactly(name, signal),
+      ),
     byId: (id, signal) =>
-      through('card', id, StoredCard, () => source.byId(id, signal)),
+      through('card', id, StoredCard, () => source.byId(id, signal)).catch(
+        orStored(cards => cards.find(card => card.id === id)),
+      ),
     rulings: (id, signal) =>
       through('rulings', id, StoredRulings, () => source.rulings(id, signal)),
   };

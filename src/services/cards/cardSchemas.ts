@@ -36,6 +36,18 @@ export const StoredPage = v.object({
   next: maybeText,
   warnings: v.array(text),
 });
+/** The cards in any entry that has some: a recent list, a look-up or a search. */
+export const CardsWithin = v.union([
+  v.array(StoredCard),
+  v.pipe(
+    v.object({value: StoredCard}),
+    v.transform(({value}) => [value]),
+  ),
+  v.pipe(
+    v.object({value: StoredPage}),
+    v.transform(({value}) => value.cards),
+  ),
+]);
 export const StoredRulings = v.array(
   v.object({publishedAt: text, source: text, comment: text}),
 );

@@ -6,9 +6,15 @@ import {CARD_HEADERS} from './headers';
 import {createPacer, sleep} from './pacer';
 import type {Lane} from './pacer';
 
+export interface Traffic {
+  /** Whether Scryfall has asked us to stop for a while. */
+  paused: boolean;
+  /** Whether a look-up that is still wanted has yet to succeed or fail. */
+  lookingUp: boolean;
+}
+
 export interface Network extends Pick<Device, 'fetch' | 'isOnline'> {
-  /** Told when Scryfall has asked us to stop, and when that ends. */
-  onWaiting(waiting: boolean): void;
+  onTraffic(change: Partial<Traffic>): void;
 }
 
 type Request = <T>(
@@ -25,7 +31,7 @@ interface Reply {
 
 const TIMEOUT_MS = 10_000;
 const SERVER_FAULT_WAIT_MS = 1000;
-const RATE_LIMIT_WAIT_MS = 30_000;
+const RATE_LIMIT_WAIT_MS = 60_000;
 /** Timers overflow past this. */
 const LONGEST_WAIT_MS = 2 ** 31 - 1;
 
@@ -54,9 +60,10 @@ const retryAfterMs = (header: string): number => {
 export const createRequester = ({
   fetch,
   isOnline,
-  onWaiting,
+  onTraffic,
 }: Network): Request => {
-  const pacer = createPacer(onWaiting);
+  const pacer = createPacer(paused => onTraffic({paused}));
+  const wanted = new Set<unknown>();
 
   const send = async (
     url: string,
@@ -86,7 +93,7 @@ export const createRequester = ({
     }
   };
 
-  return async (url, lane, schema, signal) => {
+  const request: Request = async (url, lane, schema, signal) => {
     let reply = await send(url, lane, signal);
     if (reply.status === 429 || reply.status >= 500) {
       await sleep(SERVER_FAULT_WAIT_MS);
@@ -102,5 +109,18 @@ export const createRequester = ({
       default:
         throw new CardError(reply.status === 404 ? 'notFound' : 'unavailable');
     }
+  };
+
+  return (url, lane, schema, signal) => {
+    const end = () => {
+      wanted.delete(end);
+      onTraffic({lookingUp: wanted.size > 0});
+    };
+    if (!signal?.aborted) {
+      wanted.add(end);
+      onTraffic({lookingUp: true});
+      signal?.addEventListener('abort', end);
+    }
+    return request(url, lane, schema, signal).finally(end);
   };
 };

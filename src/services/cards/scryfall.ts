@@ -1,6 +1,6 @@
 import type {CardSource} from '../../types/card';
 import {straighten} from '../text';
-import {CardError} from './cardError';
+import {CardError, failureOf} from './cardError';
 import {createRequester} from './requester';
 import type {Network} from './requester';
 import {WireCard, WireNames, WirePage, WireRulings} from './wire';
@@ -45,6 +45,17 @@ export const createScryfall = (network: Network): CardSource => {
     },
     named: async (name, signal) =>
       get(`${CARDS}/named?fuzzy=${encode(name)}`, 'slow', WireCard, signal),
+    async exactly(name, signal) {
+      try {
+        const url = `${CARDS}/named?exact=${encode(name)}`;
+        return [await get(url, 'slow', WireCard, signal)];
+      } catch (error) {
+        if (failureOf(error) === 'notFound') {
+          return [];
+        }
+        throw error;
+      }
+    },
     byId: async (id, signal) =>
       get(`${CARDS}/${encode(id)}`, 'quick', WireCard, signal),
     rulings: async (id, signal) =>

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type {Card, CardFace, ResultPage, Ruling} from '../../types/card';
+import {isToken} from './cardNames';
 
 /** Missing, null and empty all mean that there is none. */
 const maybeText = v.pipe(
@@ -41,9 +42,6 @@ const toFace = (face: Face, picture: Face): CardFace => ({
   artist: picture.artist,
 });
 
-const isToken = ({type_line = ''}: {type_line?: string}): boolean =>
-  type_line.startsWith('Token');
-
 export const WireCard = v.pipe(
   v.object({
     ...WireFace.entries,
@@ -69,7 +67,9 @@ export const WireCard = v.pipe(
         part =>
           part.id !== card.id &&
           ![card, ...card.card_faces].some(
-            self => self.name === part.name && isToken(self) === isToken(part),
+            self =>
+              self.name === part.name &&
+              isToken(self.type_line) === isToken(part.type_line),
           ),
       )
       .map(({id, name, type_line}) => ({id, name, typeLine: type_line})),
