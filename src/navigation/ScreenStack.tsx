@@ -14,6 +14,7 @@ import PartScreen from '../screens/rulebook/PartScreen';
 import RulebookScreen from '../screens/rulebook/RulebookScreen';
 import ScanScreen from '../screens/scan/ScanScreen';
 import AppSettingsScreen from '../screens/settings/AppSettingsScreen';
+import PrivacyScreen from '../screens/settings/PrivacyScreen';
 import SetupScreen from '../screens/setup/SetupScreen';
 import TableScreen from '../screens/table/TableScreen';
 import {nameOf} from '../state/cards';
@@ -98,6 +99,7 @@ const ScreenStack = ({navigationRef}: ScreenStackProps) => (
         options={titled}
       />
       <Stack.Screen name="Settings" getComponent={() => AppSettingsScreen} />
+      <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
       <Stack.Screen
         name="CardFinder"
         getComponent={() => CardFinderScreen}

@@ -12,6 +12,7 @@ export type Routes = {
   RuleChapter: {number: string; title: string};
   RulePart: {id: string; title: string; passageIndex?: number};
   Settings: undefined;
+  Privacy: undefined;
   /** `pickFor` is the player who is choosing artwork. */
   CardFinder: {pickFor: string} | undefined;
   Card: {ref: CardRef; pickFor?: string};

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Text, View} from 'react-native';
+import {Platform, Text, View} from 'react-native';
 import {useStore} from 'zustand';
 import app from '../../../app.json';
 import FormatChoices from '../../components/FormatChoices';
@@ -9,6 +9,7 @@ import Page from '../../components/Page';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import SwitchRow from '../../components/SwitchRow';
+import type {RouteProps} from '../../navigation/routes';
 import {useStores} from '../../state/hooks';
 import {colors, common, type} from '../../theme';
 
@@ -21,7 +22,12 @@ const CACHE_STATES = {
   failed: {icon: 'alert', text: 'Couldn’t clear the cache. Try again.'},
 } as const;
 
-const AppSettingsScreen = () => {
+const HAPTICS = Platform.select({
+  android: 'A tick for each change, except in silent mode',
+  default: 'A tick for each change',
+});
+
+const AppSettingsScreen = ({navigation}: RouteProps<'Settings'>) => {
   const {settings, cards} = useStores();
   const {defaultFormat, keepAwake, haptics} = useStore(settings);
   const [cache, setCache] = useState<keyof typeof CACHE_STATES>('idle');
@@ -48,7 +54,7 @@ const AppSettingsScreen = () => {
             <SwitchRow
               testID="settings-haptics"
               title="Haptics"
-              subtitle="A tick for each change"
+              subtitle={HAPTICS}
               value={haptics}
               onChange={on => settings.update({haptics: on})}
             />
@@ -70,6 +76,13 @@ const AppSettingsScreen = () => {
           />
         </Section>
         <Section label="About">
+          <Row
+            testID="settings-privacy"
+            title="Privacy"
+            subtitle="What leaves your phone, and what stays"
+            onPress={() => navigation.navigate('Privacy')}
+            style={common.card}
+          />
           <View style={[common.card, common.padded]}>
             <Text style={type.strong}>
               {app.displayName} {app.version}
