@@ -17,6 +17,7 @@ const Viewfinder = ({onText}: ViewfinderProps) => {
     <View style={styles.viewfinder}>
       <Field
         testID="camera-text"
+        multiline
         label={LABEL}
         placeholder={LABEL}
         value={seen}
@@ -26,17 +27,16 @@ const Viewfinder = ({onText}: ViewfinderProps) => {
   );
 };
 
-export const typedCamera = (answer: CameraAccess): Camera => {
-  let access: CameraAccess = 'unasked';
-  return {
-    access: async () => access,
-    ask: async () => (access = answer),
-    // The preview's only camera setting is in its address.
-    openSettings: () =>
-      location.replace(location.href.replace(/camera=\w+/, '')),
-    Viewfinder,
-  };
-};
+/** A phone remembers its answer, however often the camera is loaded. */
+let access: CameraAccess = 'unasked';
+
+export const typedCamera = (answer: CameraAccess): Camera => ({
+  access: async () => access,
+  ask: async () => (access = answer),
+  // The preview's only camera setting is in its address.
+  openSettings: () => location.replace(location.href.replace(/camera=\w+/, '')),
+  Viewfinder,
+});
 
 const styles = StyleSheet.create({
   viewfinder: {flex: 1, justifyContent: 'flex-end', padding: space.lg},

@@ -4,7 +4,7 @@ import {Camera, useFrameOutput} from 'react-native-vision-camera';
 import {useTextRecognition} from 'react-native-vision-camera-ocr-plus';
 import type {TextRecognitionOptions} from 'react-native-vision-camera-ocr-plus';
 import {scheduleOnRN} from 'react-native-worklets';
-import {SCAN_FRAME} from '../services/scan';
+import {SCAN_FRAME} from '../services/scan/frame';
 import type {ViewfinderProps} from '../types/camera';
 
 /** Frames are 9:16, and the preview shows their whole width and their middle. */
@@ -29,6 +29,9 @@ const Viewfinder = ({onText, onError}: ViewfinderProps) => {
       'worklet';
       try {
         scheduleOnRN(onText, scanText(frame).resultText);
+      } catch {
+        // The camera library would only log it, and the scanner would seem blind.
+        scheduleOnRN(onError);
       } finally {
         frame.dispose();
       }

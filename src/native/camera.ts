@@ -1,4 +1,4 @@
-import {Linking} from 'react-native';
+import {Linking, Platform} from 'react-native';
 import {VisionCamera, getDefaultCameraDevice} from 'react-native-vision-camera';
 import type {Camera} from '../types/camera';
 import Viewfinder from './Viewfinder';
@@ -10,11 +10,18 @@ const ACCESS = {
   restricted: 'denied',
 } as const;
 
+/** Android 9. Before it, a frame has no native buffer for the recogniser to read. */
+const OLDEST_ANDROID_API = 28;
+
 export const camera: Camera = {
-  access: async () =>
-    (await getDefaultCameraDevice('back'))
+  access: async () => {
+    if (Platform.OS === 'android' && Platform.Version < OLDEST_ANDROID_API) {
+      return 'unsupported';
+    }
+    return (await getDefaultCameraDevice('back'))
       ? ACCESS[VisionCamera.cameraPermissionStatus]
-      : 'absent',
+      : 'absent';
+  },
   ask: () => VisionCamera.requestCameraPermission(),
   openSettings: () => Linking.openSettings(),
   Viewfinder,

@@ -1,6 +1,7 @@
 import type {ComponentType} from 'react';
 
-export type CameraAccess = 'granted' | 'denied' | 'unasked' | 'absent';
+export type CameraAccess =
+  'granted' | 'denied' | 'unasked' | 'absent' | 'unsupported';
 
 export interface ViewfinderProps {
   /** Called for every frame with the latest text in the scan frame, so it repeats itself. */

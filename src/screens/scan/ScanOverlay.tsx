@@ -1,7 +1,8 @@
-import {StyleSheet, Text, View} from 'react-native';
+import {useEffect} from 'react';
+import {AccessibilityInfo, StyleSheet, Text, View} from 'react-native';
 import Button from '../../components/Button';
 import {NEEDS_CONNECTION} from '../../wording/terms';
-import {SCAN_FRAME} from '../../services/scan';
+import {SCAN_FRAME} from '../../services/scan/frame';
 import {colors, common, radius, space, type} from '../../theme';
 import type {Scanner} from './useScanner';
 
@@ -17,28 +18,33 @@ const MESSAGES = {
   refused: UNREAD,
 };
 
-const ScanOverlay = ({scanner: {title, status, lookUp}}: ScanOverlayProps) => (
-  <View style={[StyleSheet.absoluteFill, styles.through]}>
-    <View style={[common.fill, styles.side, styles.above]}>
-      <Text
-        aria-live="polite"
-        style={[type.body, type.centred, styles.caption]}>
-        {status ? MESSAGES[status] : 'Fit the card’s name in the frame'}
-      </Text>
+const ScanOverlay = ({scanner: {title, status, lookUp}}: ScanOverlayProps) => {
+  useEffect(() => {
+    if (status) {
+      AccessibilityInfo.announceForAccessibility(MESSAGES[status]);
+    }
+  }, [status]);
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.through]}>
+      <View style={[common.fill, styles.side, styles.above]}>
+        <Text style={[type.body, type.centred, styles.caption]}>
+          {status ? MESSAGES[status] : 'Fit the card’s name in the frame'}
+        </Text>
+      </View>
+      <View style={styles.frame} />
+      <View style={[common.fill, styles.side, styles.through]}>
+        {title && (
+          <Button
+            testID="scan-text"
+            icon="magnify"
+            label={title.readings[0]}
+            onPress={() => lookUp(title)}
+          />
+        )}
+      </View>
     </View>
-    <View style={styles.frame} />
-    <View style={[common.fill, styles.side, styles.through]}>
-      {!!title && (
-        <Button
-          testID="scan-text"
-          icon="magnify"
-          label={title}
-          onPress={() => lookUp(title)}
-        />
-      )}
-    </View>
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   through: {pointerEvents: 'box-none'},

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useState, useSyncExternalStore} from 'react';
-import {AppState, StyleSheet, View} from 'react-native';
+import {AppState} from 'react-native';
 import Awaiting from '../../components/Awaiting';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -9,13 +9,15 @@ import Screen from '../../components/Screen';
 import TryAgain from '../../components/TryAgain';
 import WaitingNotice from '../cards/WaitingNotice';
 import type {RouteProps} from '../../navigation/routes';
-import {colors} from '../../theme';
 import type {Card} from '../../types/card';
-import ScanOverlay from './ScanOverlay';
+import LiveScan from './LiveScan';
 import {useCameraAccess} from './useCameraAccess';
-import {useScanner} from './useScanner';
 
 const CAMERA_FAILED = 'The camera couldn’t start';
+const NO_SCANNING = {
+  absent: 'This device has no camera',
+  unsupported: 'Scanning needs Android 9 or later',
+};
 
 const watchAppState = (onChange: () => void) => {
   const subscription = AppState.addEventListener('change', onChange);
@@ -29,12 +31,9 @@ const ScanScreen = ({navigation}: RouteProps<'Scan'>) => {
   const query = useCameraAccess(inFront);
   const [broken, setBroken] = useState(false);
   const onError = useCallback(() => setBroken(true), []);
-  const scanner = useScanner(
-    inFront,
-    useCallback(
-      (card: Card) => navigation.navigate('Card', {ref: {card}}),
-      [navigation],
-    ),
+  const onFound = useCallback(
+    (card: Card) => navigation.navigate('Card', {ref: {card}}),
+    [navigation],
   );
 
   const body = () => {
@@ -42,11 +41,11 @@ const ScanScreen = ({navigation}: RouteProps<'Scan'>) => {
       return <Awaiting query={query} failure={CAMERA_FAILED} />;
     }
     const {camera, access} = query.data;
-    if (access === 'absent') {
+    if (access === 'absent' || access === 'unsupported') {
       return (
         <EmptyState
           icon="camera-off-outline"
-          title="This device has no camera"
+          title={NO_SCANNING[access]}
           detail="You can still find a card by its name."
         />
       );
@@ -72,12 +71,12 @@ const ScanScreen = ({navigation}: RouteProps<'Scan'>) => {
       );
     }
     return (
-      <View style={styles.viewfinder}>
-        {inFront && (
-          <camera.Viewfinder onText={scanner.onText} onError={onError} />
-        )}
-        <ScanOverlay scanner={scanner} />
-      </View>
+      <LiveScan
+        camera={camera}
+        inFront={inFront}
+        onFound={onFound}
+        onError={onError}
+      />
     );
   };
 
@@ -96,9 +95,5 @@ const ScanScreen = ({navigation}: RouteProps<'Scan'>) => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  viewfinder: {flex: 1, backgroundColor: colors.table, overflow: 'hidden'},
-});
 
 export default ScanScreen;
