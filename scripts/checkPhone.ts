@@ -1,27 +1,15 @@
-// Checks what can be checked of the phone builds without an SDK.
+// Checks what can be checked of the phone builds without an SDK. It reads what bundlePhone.ts wrote.
 import assert from 'node:assert/strict';
-import {execFileSync} from 'node:child_process';
-import {
-  existsSync,
-  mkdirSync,
-  readFileSync,
-  readdirSync,
-  rmSync,
-  statSync,
-} from 'node:fs';
+import {existsSync, readFileSync, readdirSync, statSync} from 'node:fs';
 import app from '../app.json';
 import manifest from '../package.json';
+import {PLATFORMS} from '../test/phone/harness/windows';
+import {OUT, reactNative, run} from './phoneTools';
 
-const OUT = 'build/phone';
-const PLATFORMS = ['android', 'ios'];
 const NOT_FOR_RELEASE =
   /^(dev|test|e2e|scripts)\/|node_modules\/(react-native-web|react-dom)\//;
 
 const read = (path: string): string => readFileSync(path, 'utf8');
-const run = (...[command, ...args]: string[]): string =>
-  execFileSync(command, args, {encoding: 'utf8', maxBuffer: 2 ** 26});
-const reactNative = (args: string): string =>
-  run(process.execPath, 'node_modules/react-native/cli.js', ...args.split(' '));
 
 const nativeLibraries = Object.keys(manifest.dependencies).filter(name =>
   existsSync(`node_modules/${name}/android`),
@@ -80,9 +68,6 @@ const checkCodegen = (platform: string): void => {
 
 const checkBundle = (platform: string): void => {
   const bundle = `${OUT}/${platform}.js`;
-  reactNative(
-    `bundle --platform ${platform} --dev false --minify false --entry-file index.js --assets-dest ${OUT}/${platform} --bundle-output ${bundle} --sourcemap-output ${bundle}.map`,
-  );
   const sources: string[] = JSON.parse(read(`${bundle}.map`)).sources.map(
     (source: string) => source.replace(`${process.cwd()}/`, ''),
   );
@@ -109,8 +94,6 @@ const checkBundle = (platform: string): void => {
   );
 };
 
-rmSync(OUT, {recursive: true, force: true});
-mkdirSync(OUT, {recursive: true});
 checkSettings();
 checkAutolinking();
 PLATFORMS.forEach(checkCodegen);

@@ -1,0 +1,12 @@
+import {defineConfig} from '@playwright/test';
+import {PLATFORMS} from './harness/windows';
+
+// Playwright is only the runner here: no browser starts.
+export default defineConfig({
+  outputDir: '../../test-results/phone',
+  fullyParallel: true,
+  forbidOnly: !!process.env.CI,
+  reporter: 'list',
+  timeout: 300_000,
+  projects: PLATFORMS.map(name => ({name})),
+});
