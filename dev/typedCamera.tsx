@@ -22,6 +22,7 @@ const Viewfinder = ({onText}: ViewfinderProps) => {
         placeholder={LABEL}
         value={seen}
         onChangeText={setSeen}
+        style={styles.field}
       />
     </View>
   );
@@ -40,4 +41,5 @@ export const typedCamera = (answer: CameraAccess): Camera => ({
 
 const styles = StyleSheet.create({
   viewfinder: {flex: 1, justifyContent: 'flex-end', padding: space.lg},
+  field: {paddingVertical: space.sm},
 });
