@@ -19,7 +19,7 @@ export const PRIVACY = [
     paragraphs: [
       'The scanner reads text on your phone with Google’s ML Kit. Neither the pictures nor their text go to Google.',
       'For diagnostics and usage analytics, ML Kit sends Google your phone’s make, model, system version and machine-learning hardware; the app’s id and version; identifiers of this installation; the recogniser’s version and settings; the size of its input and output; and its events, timings and error codes.',
-      'Google also sees your IP address. Its policy is at policies.google.com/privacy.',
+      'ML Kit may also ask Google for fixes and updated models. Google sees your IP address either way. Its policy is at policies.google.com/privacy.',
     ],
   },
   {

@@ -144,6 +144,16 @@ test.each(['Puddle Oracle', 'Kettle Bolt'])(
   },
 );
 
+test('offline, a stored card opens from among debris', async () => {
+  const {isOnline} = await openScan('granted');
+  await show('Kettle Bolt', 1000);
+  await goBack();
+  isOnline.mockResolvedValue(false);
+  await show('Kettle Bolt 1R', 40);
+  await activate('scan-text');
+  expect(isOpen('Kettle Bolt')).toBe(true);
+});
+
 test('a tap replaces the pending look-up, and a second tap adds none', async () => {
   const {fetch, lookUps} = await openScan('granted');
   fetch.mockImplementation(answerAfter(3000));
