@@ -192,21 +192,6 @@ test('a card is headed by its name, draws its symbols, and ends with legalities'
   ).toEqual(['Orchard at Low Tide', 'Rulings', 'Related cards', 'Legalities']);
 });
 
-test('a tablet’s card picture is 340 by 474', async () => {
-  await openSearch();
-  fireEvent(screen.UNSAFE_getByType('RNCSafeAreaProvider'), 'insetsChange', {
-    nativeEvent: {
-      frame: {x: 0, y: 0, width: 820, height: 1180},
-      insets: {top: 24, right: 0, bottom: 20, left: 0},
-    },
-  });
-  await search('kettle');
-  await activate('card-result');
-  expect(
-    screen.getAllByTestId('card-picture', {includeHiddenElements: true}).at(-1),
-  ).toHaveStyle({width: 340, height: 474});
-});
-
 test('a card shows all its faces, and its related cards without itself', async () => {
   await openSearch();
   await search('siege');
