@@ -116,17 +116,18 @@ test('a screen reader starts a game and enters a hit', async ({phone}) => {
   expectLives(phone, 33, 41);
 });
 
-test('Android’s back button closes a sheet, and never leaves the game', async ({
-  phone,
-}) => {
-  test.skip(phone.launch.platform !== 'android');
-  await startGame(phone, 2);
-  await phone.tap('open-sheet-0');
-  await phone.back();
-  expect(phone.has('sheet')).toBe(false);
-  await phone.back();
-  expect(phone.has('menu-home')).toBe(true);
-  await phone.back();
-  expect(phone.has('menu-home')).toBe(false);
-  expectLives(phone, 40, 40);
-});
+test(
+  'Android’s back button closes a sheet, and never leaves the game',
+  {tag: '@android'},
+  async ({phone}) => {
+    await startGame(phone, 2);
+    await phone.tap('open-sheet-0');
+    await phone.back();
+    expect(phone.has('sheet')).toBe(false);
+    await phone.back();
+    expect(phone.has('menu-home')).toBe(true);
+    await phone.back();
+    expect(phone.has('menu-home')).toBe(false);
+    expectLives(phone, 40, 40);
+  },
+);

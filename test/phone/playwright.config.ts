@@ -1,5 +1,4 @@
 import {defineConfig} from '@playwright/test';
-import {PLATFORMS} from './harness/windows';
 
 // Playwright is only the runner here: no browser starts.
 export default defineConfig({
@@ -8,5 +7,5 @@ export default defineConfig({
   forbidOnly: !!process.env.CI,
   reporter: 'list',
   timeout: 300_000,
-  projects: PLATFORMS.map(name => ({name})),
+  projects: [{name: 'android'}, {name: 'ios', grepInvert: /@android/}],
 });

@@ -17,6 +17,22 @@ export const test = base.extend({
     // An error in a timer that the test left behind fails it too.
     await phone.wait(5000);
   },
+  /**
+   * Takes steps, each a control to tap or an action, and checks the layout after each. The test
+   * fails at its end, with each fault and the step that first showed it.
+   */
+  walk: async ({phone}, provide) => {
+    const faults = {};
+    await provide(async (...steps) => {
+      for (const step of steps) {
+        await (typeof step === 'function' ? step(phone) : phone.tap(step));
+        for (const fault of phone.layoutFaults()) {
+          faults[`${phone.screen}: ${fault}`] ??= `after ${step}`;
+        }
+      }
+    });
+    expect(faults).toEqual({});
+  },
 });
 
 export const expectLives = (phone, ...lives) =>
@@ -37,4 +53,13 @@ export const search = async (phone, query) => {
   await phone.type('search-input', query);
   await phone.submit();
   await phone.wait(1000);
+};
+
+export const inEveryWindow = body => {
+  for (const [name, window] of Object.entries(WINDOWS)) {
+    test.describe(`${name}, ${window.width}×${window.height}`, () => {
+      test.use({window});
+      body();
+    });
+  }
 };

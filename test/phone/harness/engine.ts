@@ -1,4 +1,5 @@
 import {readFileSync} from 'node:fs';
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import vm from 'node:vm';
 import {Clock} from './clock';
 
@@ -28,6 +29,7 @@ export class Engine {
   readonly errors: string[] = [];
   /** The real time that the app's script has taken so far. */
   scriptMs = 0;
+  private work: Promise<void>[] = [];
 
   constructor(private launchedAt: number) {
     Object.assign(this.global, this.clock.globals, {
@@ -67,13 +69,26 @@ export class Engine {
     this.global.setTimeout(task, ms);
   }
 
+  /** Virtual time stands still until this work of a stand-in is done. */
+  hold(work: Promise<void>): void {
+    this.work.push(work);
+  }
+
+  async idle(): Promise<void> {
+    await Promise.all(this.work.splice(0));
+    // Node reports unhandled rejections between its turns.
+    await nextTurn();
+  }
+
   /** Turns a stand-in's promise into one of the app's, which settles in a task of its own. */
   adopt(promise: Promise<unknown>): unknown {
     type Settle = (outcome: unknown) => void;
     return new this.global.Promise((resolve: Settle, reject: Settle) =>
-      promise.then(
-        value => this.later(() => resolve(value)),
-        error => this.later(() => reject(error)),
+      this.hold(
+        promise.then(
+          value => this.later(() => resolve(value)),
+          error => this.later(() => reject(error)),
+        ),
       ),
     );
   }

@@ -1,8 +1,8 @@
 import {isDeepStrictEqual} from 'node:util';
 import type {Engine} from './engine';
-import {layOutAnywhere} from './layout/anywhere';
 import {descendants} from './views';
 import type {Props, ShadowNode, View} from './views';
+import {layOut} from './wasm/anywhere';
 import type {AppWindow, Platform} from './windows';
 
 export const ROOT_TAG = 1;
@@ -124,7 +124,7 @@ export class Fabric {
     }
     this.mounted = {committed, window};
     const tree = shownPart(clone(newView(ROOT_TAG, 'Root'), committed));
-    const frames = await layOutAnywhere({tree, window, platform});
+    const frames = await layOut({tree, window, platform});
     const place = (node: ShadowNode, parent?: View): View => {
       const view = this.viewOf(node);
       const frame = frames[node.tag] ?? view.frame;

@@ -11,6 +11,7 @@ import {
   isHeader,
   isScroller,
   isSpoken,
+  isText,
   nameOf,
   textOf,
 } from './views';
@@ -44,6 +45,7 @@ export class Phone {
     const phone = new Phone({
       window: WINDOWS.usual,
       storage: {},
+      androidApi: 36,
       date: Date.UTC(2027, 0, 1),
       ...options,
     });
@@ -96,13 +98,18 @@ export class Phone {
     return textOf(this.find(query));
   }
 
-  texts(query: Query): string[] {
-    return this.all(query).map(textOf);
+  /** The first text that holds these words. */
+  withText(words: string): View {
+    const found = this.system.fabric.shown.find(
+      view => isText(view) && textOf(view).includes(words),
+    );
+    return this.find(found ?? `"${words}"`);
   }
 
-  /** The top screen's title in the navigation bar. */
-  get title(): unknown {
-    return this.system.fabric.shown.find(isHeader)?.props.title;
+  /** The name of the top screen's route. */
+  get screen(): string {
+    const top = this.system.fabric.shown.find(({type}) => type === 'RNSScreen');
+    return String(top?.props.screenId).split('-')[0];
   }
 
   box(query: Query): Rect {

@@ -1,4 +1,3 @@
-import {setImmediate as hostTurn} from 'node:timers/promises';
 import app from '../../../app.json';
 import {Engine} from './engine';
 import {Fabric, ROOT_TAG} from './fabric';
@@ -25,6 +24,7 @@ export interface Launch {
   /** The app writes into this. */
   storage: Databases;
   date: number;
+  androidApi: number;
 }
 
 /** One run of the app: its bundle, joined to the stand-in native side. */
@@ -38,7 +38,7 @@ export class System {
   readonly touches: Touches;
   private gestures: Gestures;
 
-  constructor({bundle, platform, window, storage, date}: Launch) {
+  constructor({bundle, platform, window, storage, date, androidApi}: Launch) {
     const engine = (this.engine = new Engine(date));
     const host = recordingInto(this.calls, engine);
     const fabric = (this.fabric = new Fabric(engine, platform, window));
@@ -51,6 +51,13 @@ export class System {
     installModules(engine, fabric, host, {
       ...this.network.modules,
       NitroModulesProxy: this.camera.nitroProxy(),
+      PlatformConstants: {
+        getConstants: () => ({
+          reactNativeVersion: {major: 0, minor: 86, patch: 3},
+          Version: androidApi,
+          osVersion: '26.0',
+        }),
+      },
       RNAsyncStorage: storageModule(storage),
       RNGestureHandlerModule: this.gestures.module,
     });
@@ -76,8 +83,7 @@ export class System {
     let task: (() => void) | undefined;
     do {
       engine.run(task);
-      // Lets the stand-ins' promises settle.
-      await hostTurn();
+      await engine.idle();
       if (engine.errors.length > 0) {
         throw new Error(
           `The app reported: ${engine.errors.splice(0).join('\n')}`,

@@ -44,7 +44,7 @@ const systemModules = (engine: Engine, fabric: Fabric): Modules => ({
   ExceptionsManager: {
     reportException: ({message}: Error) => engine.errors.push(message),
   },
-  FastImageView: {},
+  FastImageView: {getCachePath: async () => ({ok: true, path: '/cache/image'})},
   IntentAndroid: LINKING,
   LinkingManager: LINKING,
   NativeDOMCxx: {
@@ -57,13 +57,6 @@ const systemModules = (engine: Engine, fabric: Fabric): Modules => ({
       const {x, y, width, height} = boxInWindow(fabric.viewOf(node));
       answer(x, y, width, height);
     },
-  },
-  PlatformConstants: {
-    getConstants: () => ({
-      reactNativeVersion: {major: 0, minor: 86, patch: 3},
-      Version: 36,
-      osVersion: '26.0',
-    }),
   },
   RNCSafeAreaContext: {
     getConstants: () => ({initialWindowMetrics: safeAreaOf(fabric.window)}),

@@ -1,13 +1,19 @@
-import {answerAsScryfall} from '../../../../dev/cards/sampleService';
 import type {Engine} from '../engine';
+import {askScryfall} from '../wasm/anywhere';
 import type {Platform} from '../windows';
 
 const LATENCY_MS = 20;
+
+/** What every file in the image cache holds. */
+export const CACHED_IMAGE = 'data:image/jpeg;base64,/9j/4AAQ';
 
 interface SentRequest {
   url: string;
   headers: Record<string, string>;
 }
+
+/** A blob's id is its content. */
+const readBlob = async ({blobId}: {blobId: string}) => blobId;
 
 /** Answers every request from the preview's sample cards. Nothing leaves the process. */
 export class Network {
@@ -21,20 +27,17 @@ export class Network {
   ) {
     const sendRequest = {
       android: (_method: string, url: string, id: number, pairs: string[][]) =>
-        this.send(id, {url, headers: Object.fromEntries(pairs)}),
+        engine.hold(this.answer(id, {url, headers: Object.fromEntries(pairs)})),
       ios: ({url, headers}: SentRequest, onId: (id: number) => void) => {
         const id = this.requests.length + 1;
         onId(id);
-        this.send(id, {url, headers: {...headers}});
+        engine.hold(this.answer(id, {url, headers: {...headers}}));
       },
     }[platform];
     this.modules = {
       Networking: {sendRequest},
       BlobModule: {},
-      FileReaderModule: {
-        readAsText: ({blobId}: {blobId: string}) =>
-          answerAsScryfall(blobId).text(),
-      },
+      FileReaderModule: {readAsText: readBlob, readAsDataURL: readBlob},
       RNCNetInfo: {
         getCurrentState: async () => ({
           type: this.online ? 'wifi' : 'none',
@@ -44,18 +47,21 @@ export class Network {
     };
   }
 
-  private send(id: number, request: SentRequest): void {
+  private async answer(id: number, request: SentRequest): Promise<void> {
     const {engine} = this;
     const {url} = request;
     this.requests.push(request);
+    const local = url.startsWith('file:');
+    const {status, body} = local
+      ? {status: 200, body: CACHED_IMAGE}
+      : await askScryfall(url);
     engine.later(() => {
-      if (this.online) {
-        const {status} = answerAsScryfall(url);
-        const blob = {blobId: url, offset: 0, size: 1};
+      const error = local || this.online ? null : 'No connection';
+      if (!error) {
+        const blob = {blobId: body, offset: 0, size: body.length};
         engine.emit('didReceiveNetworkResponse', [id, status, {}, url]);
         engine.emit('didReceiveNetworkData', [id, blob]);
       }
-      const error = this.online ? null : 'No connection';
       engine.emit('didCompleteNetworkResponse', [id, error, false]);
     }, LATENCY_MS);
   }
