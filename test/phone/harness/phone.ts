@@ -1,20 +1,13 @@
 import {freeId} from './input/finger';
 import type {Finger, Phase} from './input/finger';
-import {viewAt} from './input/hitTest';
-import {scrollIntoView, scrollTo, sendScroll} from './input/scrolling';
+import {uncoveredMiddle} from './input/hitTest';
+import {performAction} from './input/screenReader';
+import {beginDrag, scrollIntoView, sendScroll} from './input/scrolling';
 import {layoutFaults} from './layout/faults';
-import {boxInWindow, middleOf, toWindow} from './layout/geometry';
+import {boxInWindow} from './layout/geometry';
 import {System} from './system';
 import type {Launch} from './system';
-import {
-  ancestry,
-  isHeader,
-  isScroller,
-  isSpoken,
-  isText,
-  nameOf,
-  textOf,
-} from './views';
+import {isHeader, isText, textOf} from './views';
 import type {Point, Rect, View} from './views';
 import {WINDOWS, dimensionsOf, safeAreaOf} from './windows';
 import type {AppWindow} from './windows';
@@ -130,16 +123,7 @@ export class Phone {
     const view = this.find(target);
     scrollIntoView(fabric, view);
     await this.wait(0);
-    const point = toWindow(middleOf(view), view);
-    const top = viewAt(fabric.root, point);
-    if (
-      !top ||
-      !(ancestry(top).includes(view) || ancestry(view).includes(top))
-    ) {
-      const place = top ? `under ${nameOf(top)}` : 'outside the window';
-      throw new Error(`${nameOf(view)} lies ${place}`);
-    }
-    return point;
+    return uncoveredMiddle(fabric.root, view);
   }
 
   private touch(phase: Phase, fingers: Finger[]): Promise<void> {
@@ -179,15 +163,8 @@ export class Phone {
   /** The scroll view under a finger takes it. Detectors hear nothing until `cancel`, which can be late. */
   async beginScroll(finger: Finger, distance = 20): Promise<void> {
     const {fabric, touches} = this.system;
-    const scroller = ancestry(viewAt(fabric.root, finger)).find(isScroller);
-    if (!scroller) {
-      throw new Error('Nothing scrolls under that finger');
-    }
-    this.dragged.set(finger, scroller);
     touches.deliver('Cancel', [finger]);
-    sendScroll(fabric, scroller, 'ScrollBeginDrag');
-    const {x, y} = scroller.scroll;
-    scrollTo(fabric, scroller, {x: x + distance, y: y + distance});
+    this.dragged.set(finger, beginDrag(fabric, finger, distance));
     await this.wait(0);
   }
 
@@ -230,21 +207,9 @@ export class Phone {
 
   /** A screen reader's double tap, or another of the view's actions. */
   async activate(query: Query, actionName = 'activate'): Promise<void> {
-    const {fabric} = this.system;
-    const view = this.find(query);
-    const {accessible, accessibilityActions, onAccessibilityTap} = view.props;
-    const listed = accessibilityActions?.some(({name}) => name === actionName);
-    const doubleTap = actionName === 'activate';
-    if (!accessible || !isSpoken(view) || !(listed || doubleTap)) {
-      throw new Error(`A screen reader cannot ${actionName} ${nameOf(view)}`);
-    }
-    if (fabric.platform === 'android' || !doubleTap) {
-      fabric.send(view, listed ? 'AccessibilityAction' : 'Click', {actionName});
-    } else if (onAccessibilityTap) {
-      fabric.send(view, 'AccessibilityTap');
-    } else {
+    if (!performAction(this.system.fabric, this.find(query), actionName)) {
       // VoiceOver falls back on a touch at the view's middle.
-      await this.press(view);
+      await this.press(query);
     }
     await this.wait();
   }

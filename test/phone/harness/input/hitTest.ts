@@ -1,5 +1,5 @@
-import {fromWindow} from '../layout/geometry';
-import {clips, isDetector, isText} from '../views';
+import {fromWindow, middleOf, toWindow} from '../layout/geometry';
+import {ancestry, clips, isDetector, isText, nameOf} from '../views';
 import type {Point, View} from '../views';
 
 const STACKING_PROPS =
@@ -76,4 +76,15 @@ export const viewAt = (
   return inside && pointerEvents !== 'box-none' && isSolid(view)
     ? view
     : undefined;
+};
+
+/** A view's middle in the window. It throws if a touch there would go to something else. */
+export const uncoveredMiddle = (root: View, view: View): Point => {
+  const point = toWindow(middleOf(view), view);
+  const top = viewAt(root, point);
+  if (!top || !(ancestry(top).includes(view) || ancestry(view).includes(top))) {
+    const place = top ? `under ${nameOf(top)}` : 'outside the window';
+    throw new Error(`${nameOf(view)} lies ${place}`);
+  }
+  return point;
 };

@@ -2,6 +2,7 @@ import type {Fabric} from '../fabric';
 import {fromWindow, middleOf, toWindow} from '../layout/geometry';
 import {ancestry, isScroller} from '../views';
 import type {Point, View} from '../views';
+import {viewAt} from './hitTest';
 
 const contentOf = (scroller: View) => scroller.children.at(-1)!.frame;
 
@@ -44,4 +45,20 @@ export const scrollIntoView = (fabric: Fabric, view: View): void => {
       });
     }
   }
+};
+
+/** Drags the scroll view at a point along its own axis, and returns it. */
+export const beginDrag = (
+  fabric: Fabric,
+  at: Point,
+  distance: number,
+): View => {
+  const scroller = ancestry(viewAt(fabric.root, at)).find(isScroller);
+  if (!scroller) {
+    throw new Error('Nothing scrolls under that finger');
+  }
+  sendScroll(fabric, scroller, 'ScrollBeginDrag');
+  const {x, y} = scroller.scroll;
+  scrollTo(fabric, scroller, {x: x + distance, y: y + distance});
+  return scroller;
 };
