@@ -91,6 +91,10 @@ export class Phone {
     return textOf(this.find(query));
   }
 
+  texts(query: Query): string[] {
+    return this.all(query).map(textOf);
+  }
+
   /** The first text that holds these words. */
   withText(words: string): View {
     const found = this.system.fabric.shown.find(
