@@ -5,38 +5,55 @@ import type {
   Rulebook,
 } from '../../src/types/rulebook';
 
-const CHAPTER = /^(\d)\.? (.+)$/;
-const SECTION = /^(\d{3})\.? (.+)$/;
-/** Real editions have "119.1d.", "606.5" and "704.5aa" beside the usual "100.1." and "100.1a". */
-const RULE = /^((\d{3})\.\d+[a-z]{0,2})\.? (.+)$/;
+interface Line {
+  text: string;
+  number: number;
+}
+
+const CHAPTER = /^(\d)(?:\. ?| )([A-Z].*)$/;
+const SECTION = /^(\d{3})(?:\. ?| )([A-Z].*)$/;
+/** Real editions have "119.1d.", "606.5", "704.5aa", "702. 37a" and "901.4.All" beside the usual "100.1." and "100.1a". */
+const RULE = /^(\d{3}) ?\. ?(\d+[a-z]{0,2})(?:\. ?| |(?=[A-Z]))(.+)$/;
+const RULE_RUN_ON = /[.)”] ?\d{3}\.\d+[a-z.] ?[A-Z]/;
+const SENTENCE_END = /[.:!?][”’"')]*$/;
+/** A glossary's terms have no full stop, "Team vs. Team" aside. */
+const FULL_STOP = /(?<!\bvs)\./;
+
+const fault = ({text, number}: Line, problem: string): Error =>
+  new Error(`line ${number} ("${text.slice(0, 60)}") ${problem}`);
 
 /** Lines with single spaces and bare ends. A blank line is empty, whatever it held. */
 const linesOf = (text: string): string[] =>
   text
     .normalize()
     .split(/\r\n|[\n\r\u2028\u2029]/)
-    .map(line => line.replace(/\s+/g, ' ').trim());
+    .map(line => line.replace(/[\s\0]+/g, ' ').trim());
 
-const parseChapters = (lines: string[]): Chapter[] => {
+const parseChapters = (lines: Line[]): Chapter[] => {
   const chapters: Chapter[] = [];
-  for (const line of lines.filter(Boolean)) {
+  for (const line of lines.filter(({text}) => text)) {
     const chapter = chapters.at(-1);
     const section = chapter?.sections.at(-1);
     const rule: Rule | undefined = section?.rules.at(-1);
     const [asRule, asSection, asChapter] = [RULE, SECTION, CHAPTER].map(
-      pattern => pattern.exec(line),
+      pattern => pattern.exec(line.text),
     );
-    if (asRule) {
-      if (asRule[2] !== section?.number) {
-        throw new Error(
-          `rule ${asRule[1]} is not under a heading for section ${asRule[2]}`,
-        );
+    if (RULE_RUN_ON.test(line.text)) {
+      throw fault(line, 'runs on into another rule');
+    } else if (asRule) {
+      const number = `${asRule[1]}.${asRule[2]}`;
+      if (asRule[1] !== section?.number) {
+        throw fault(line, `is not under a heading for section ${asRule[1]}`);
       }
-      section.rules.push({number: asRule[1], text: asRule[3], examples: []});
+      if (section.rules.some(earlier => earlier.number === number)) {
+        throw fault(line, `repeats the number ${number}`);
+      }
+      section.rules.push({number, text: asRule[3], examples: []});
     } else if (
       asSection &&
       chapter &&
-      asSection[1].startsWith(chapter.number)
+      asSection[1].startsWith(chapter.number) &&
+      asSection[1] > (section?.number ?? '')
     ) {
       chapter.sections.push({
         number: asSection[1],
@@ -45,31 +62,47 @@ const parseChapters = (lines: string[]): Chapter[] => {
       });
     } else if (asChapter && asChapter[1] > (chapter?.number ?? '')) {
       chapters.push({number: asChapter[1], title: asChapter[2], sections: []});
-    } else if (!rule) {
-      throw new Error(`this line belongs to no rule: "${line.slice(0, 60)}"`);
-    } else if (line.startsWith('Example:')) {
-      rule.examples.push(line);
+    } else if (rule && line.text.startsWith('Example:')) {
+      rule.examples.push(line.text);
+    } else if (
+      rule &&
+      /^\W?[A-Z]/.test(line.text) &&
+      SENTENCE_END.test(line.text)
+    ) {
+      rule.text += `\n${line.text}`;
     } else {
-      rule.text += `\n${line}`;
+      throw fault(line, 'is not a heading, a rule or a paragraph of one');
     }
   }
   return chapters;
 };
 
-const parseGlossary = (lines: string[]): GlossaryEntry[] =>
-  lines
-    .join('\n')
-    .trim()
-    .split(/\n{2,}/)
-    .map(block => {
-      const [term, ...senses] = block.split('\n');
-      if (senses.length === 0) {
-        throw new Error(
-          `the glossary entry "${term}" has no definition on its next line`,
+/** A term is told by its shape, since the blank line before it is sometimes missing. */
+const parseGlossary = (lines: Line[]): GlossaryEntry[] => {
+  const entries: {term: string; senses: string[]}[] = [];
+  for (const [index, line] of lines.entries()) {
+    const entry = entries.at(-1);
+    const definitionFollows = FULL_STOP.test(lines[index + 1]?.text ?? '');
+    if (FULL_STOP.test(line.text)) {
+      if (!entry || !lines[index - 1].text) {
+        throw fault(line, 'needs a glossary term alone on the line before it');
+      }
+      if (definitionFollows && !SENTENCE_END.test(line.text)) {
+        throw fault(line, 'breaks off, or runs on into another glossary entry');
+      }
+      entry.senses.push(line.text);
+    } else if (line.text) {
+      if (!definitionFollows) {
+        throw fault(
+          line,
+          'needs a full stop, or a definition on the next line',
         );
       }
-      return {term, text: senses.join('\n')};
-    });
+      entries.push({term: line.text, senses: []});
+    }
+  }
+  return entries.map(({term, senses}) => ({term, text: senses.join('\n')}));
+};
 
 export const parseRules = (text: string): Rulebook => {
   const lines = linesOf(text);
@@ -91,19 +124,23 @@ export const parseRules = (text: string): Rulebook => {
     );
   }
   const front = lines.slice(0, body);
-  const effectiveDate = /effective as of (.+?)\.?$/m.exec(
+  const effectiveDate = /effective as of (.+?\d{4})/.exec(
     front.join('\n'),
   )?.[1];
   if (!effectiveDate) {
     throw new Error('it has no "effective as of" date');
   }
+  const numbered = lines.map((line, index) => ({
+    text: line,
+    number: index + 1,
+  }));
   return {
     effectiveDate,
     introduction: front
       .slice(front.indexOf('Introduction') + 1, front.indexOf('Contents'))
       .filter(Boolean),
-    chapters: parseChapters(lines.slice(body, glossary)),
-    glossary: parseGlossary(lines.slice(glossary + 1, credits)),
+    chapters: parseChapters(numbered.slice(body, glossary)),
+    glossary: parseGlossary(numbered.slice(glossary + 1, credits)),
     credits: lines.slice(credits + 1).filter(Boolean),
   };
 };

@@ -78,6 +78,12 @@ describe('building the asset', () => {
     ['no-break spaces on blank lines', TEXT.replaceAll('\n\n', '\n\u00a0\n')],
     ['U+2028 inside entries', TEXT.replace(/(?<=.)\n(?=.)/g, '\u2028')],
     ['decomposed accents', TEXT.normalize('NFD')],
+    ['a NUL at a line’s end', TEXT.replace('some.', 'some.\0')],
+    ['a note after the date', TEXT.replace('2026.', '2026. Revised.')],
+    ['no space after a number', TEXT.replace(/^(100\S*) /gm, '$1')],
+    ['a space inside a number', TEXT.replace(/^100\.(?=\d)/gm, '100. ')],
+    ['no blank line before a term', TEXT.replace('\nNapkin', 'Napkin')],
+    ['no blank lines at all', TEXT.replaceAll('\n\n', '\n')],
   ])('%s changes nothing', async (_, text) => {
     await buildFrom(text);
     expect(built()).toEqual(parseRules(TEXT));
@@ -90,7 +96,16 @@ describe('building the asset', () => {
     [/not the rules text/, ''],
     [/ends before its Glossary/, TEXT.slice(0, TEXT.indexOf('100.2'))],
     [/ends before its Credits/, TEXT.slice(0, TEXT.indexOf('Napkin'))],
-    [/rule 101.2 is not under/, TEXT.replace('100.2', '101.2')],
+    [/line 30 \("101.2 A dot.*is not under/, TEXT.replace('100.2', '101.2')],
+    [/line 30 \("100,2 A dot/, TEXT.replace('100.2', '100,2')],
+    [/line 30 \("10.2 A dot/, TEXT.replace('100.2', '10.2')],
+    [/line 30 \("100. A dot/, TEXT.replace('100.2', '100.')],
+    [/line 26 .*repeats the number 100.1/, TEXT.replace('1a.', '1 a')],
+    [/line 26 .*runs on/, TEXT.replace('\n\n100.1aa', ' 100.1b')],
+    [/line 27 \("f"\)/, TEXT.replace('stray dot.\n', 'stray dot.\nf')],
+    [/line 34 \("Dip1. A sauce/, TEXT.replace('Dip\n', 'Dip')],
+    [/line 36 .*runs on/, TEXT.replace('\n\nNapkin', ' Napkin')],
+    [/line 38 \("Napkin"\)/, TEXT.replace('See rule 100.1.', '')],
   ])(
     'a bad file gets %s, and the last good asset stays',
     async (cause, bytes) => {
