@@ -10,8 +10,8 @@ const [url] = Object.values(
   }),
 );
 
-// Fetched at launch, so that it opens offline as a phone's bundled copy does.
-const asset = url && fetch(url).then(response => response.blob());
+// In hand before Home is drawn, so that it opens offline as a phone's bundled copy does.
+const asset = url && (await (await fetch(url)).blob());
 
 export const loadRulebook = async (): Promise<Rulebook> =>
-  asset ? JSON.parse(await (await asset).text()) : SAMPLE_RULEBOOK;
+  asset ? JSON.parse(await asset.text()) : SAMPLE_RULEBOOK;
