@@ -1,30 +1,34 @@
 import {memo} from 'react';
 import EmptyState from '../../components/EmptyState';
 import List from '../../components/List';
-import type {RuleHit} from '../../services/rulebook/search';
+import type {Place} from '../../services/rulebook/parts';
+import {readQuery} from '../../services/rulebook/query';
 import HitRow from './HitRow';
 
 interface HitsProps {
-  query: string;
-  search: (query: string) => RuleHit[];
-  onOpen: (hit: RuleHit) => void;
+  typed: string;
+  search: (typed: string) => Place[];
 }
 
-const Hits = ({query, search, onOpen}: HitsProps) => (
-  <List
-    key={query}
-    data={search(query)}
-    renderItem={({item}) => (
-      <HitRow hit={item} query={query} onPress={() => onOpen(item)} />
-    )}
-    ListEmptyComponent={
-      <EmptyState
-        icon="book-search-outline"
-        title="No rules found"
-        detail="Try fewer words, or a rule’s number."
-      />
-    }
-  />
-);
+const Hits = ({typed, search}: HitsProps) => {
+  const query = readQuery(typed);
+  return (
+    <List
+      key={typed}
+      data={search(typed)}
+      initialNumToRender={7}
+      renderItem={({item}) =>
+        query ? <HitRow hit={item} query={query} /> : null
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="book-search-outline"
+          title="No rules found"
+          detail="Try fewer words, or a rule’s number."
+        />
+      }
+    />
+  );
+};
 
 export default memo(Hits);

@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import type {Passage} from '../../services/rulebook/parts';
 import {colors, space, type} from '../../theme';
+import LinkedText from './LinkedText';
 
 interface PassageTextProps {
   passage: Passage;
@@ -16,14 +17,10 @@ const PassageText = ({
     testID={found ? 'rule-found' : 'rule'}
     style={[styles.passage, found && styles.found]}>
     {!!label && <Text style={[type.strong, styles.label]}>{label}</Text>}
-    <Text selectable style={type.prose}>
-      {text}
-    </Text>
+    <LinkedText text={text} />
     {examples?.map((example, index) => (
       <View key={index} style={styles.example}>
-        <Text selectable style={[type.prose, type.italic, styles.exampleText]}>
-          {example}
-        </Text>
+        <LinkedText text={example} style={[type.italic, styles.exampleText]} />
       </View>
     ))}
   </View>

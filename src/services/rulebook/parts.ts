@@ -10,8 +10,16 @@ export interface Passage {
 /** What is read on one screen: a numbered section, or the introduction, glossary or credits. */
 export interface Part {
   id: string;
+  title: string;
+  /** The title, after its number if it has one. */
   heading: string;
   passages: Passage[];
+}
+
+export interface Place {
+  part: Part;
+  /** Missing for the part as a whole. */
+  passageIndex?: number;
 }
 
 export const INTRODUCTION = 'Introduction';
@@ -26,8 +34,12 @@ export const headingOf = ({
   title: string;
 }): string => `${number}. ${title}`;
 
+export const wholeText = ({text, examples}: Passage): string =>
+  examples?.length ? [text, ...examples].join('\n') : text;
+
 const named = (id: string, passages: Passage[]): Part => ({
   id,
+  title: id,
   heading: id,
   passages,
 });
@@ -37,6 +49,7 @@ export const partsOf = (book: Rulebook): Part[] => [
     .flatMap(chapter => chapter.sections)
     .map(section => ({
       id: section.number,
+      title: section.title,
       heading: headingOf(section),
       passages: section.rules.map(({number, text, examples}) => ({
         label: number,

@@ -1,105 +1,82 @@
-import {fold} from '../text';
-import {GLOSSARY} from './parts';
-import type {Part, Passage} from './parts';
+import {wholeText} from './parts';
+import type {Part, Place} from './parts';
+import {matches, readQuery} from './query';
+import {namesIn, topicOf} from './topics';
 
-export interface RuleHit {
-  key: string;
-  part: Part;
-  /** Missing when the hit is the part's heading. */
-  passageIndex?: number;
-}
-
-interface Entry extends RuleHit {
+interface Entry extends Place {
   label: string;
-  body: string;
+  /** One to a line. */
+  names: string;
+  text: string;
 }
 
-const EXCERPT_LEAD = 30;
-const EXCERPT_LENGTH = 240;
-
-const foldRules = (text: string): string => fold(text).replace(/"/g, "'");
-
-/** "Rule 903.10a." and "CR 903.10a" both mean the number. */
-const foldQuery = (typed: string): string =>
-  foldRules(typed).replace(/^(?:rule |cr ?)?(\d{3}(?:\.\d+[a-z]*)?)\.?$/, '$1');
-
-const wholeText = ({text, examples = []}: Passage): string =>
-  [text, ...examples].join(' ');
-
-const RANKS = [
-  'number',
-  'heading',
-  'exactTerm',
-  'label',
-  'phrase',
-  'words',
-] as const;
-
-const rankOf = (
-  {part, passageIndex, label, body}: Entry,
-  query: string,
-  words: string[],
-): (typeof RANKS)[number] | undefined => {
-  if (passageIndex === undefined) {
-    if (part.id === query) {
-      return 'number';
-    }
-    return label.includes(query) ? 'heading' : undefined;
-  }
-  const isTerm = part.id === GLOSSARY;
-  if (label === query) {
-    return isTerm ? 'exactTerm' : 'number';
-  }
-  if (isTerm ? label.includes(query) : label.startsWith(query)) {
-    return 'label';
-  }
-  if (words.every(word => body.includes(word))) {
-    return body.includes(query) ? 'phrase' : 'words';
-  }
-  return undefined;
+/** Drops case and accents. Folding each text by itself is too slow for the whole book. */
+const foldAll = (texts: string[]): string[] => {
+  const lower = texts.join('\t').toLowerCase();
+  const decomposed = lower.normalize('NFD');
+  return (
+    decomposed === lower ? lower : decomposed.replace(/[\u0300-\u036f]/g, '')
+  ).split('\t');
 };
 
-export const createRuleSearch = (
-  parts: Part[],
-): ((typed: string) => RuleHit[]) => {
-  const entries = parts.flatMap((part): Entry[] => [
-    {key: part.id, part, label: foldRules(part.heading), body: ''},
-    ...part.passages.map((passage, passageIndex) => ({
-      key: `${part.id}/${passageIndex}`,
+const namesOf = (label: string, topic?: string): string =>
+  topic ? [label, ...namesIn(topic), `${label} ${topic}`].join('\n') : label;
+
+const entriesOf = (part: Part): Entry[] => {
+  const {id, title, passages} = part;
+  const texts = foldAll(passages.map(wholeText));
+  const names = foldAll(
+    passages.map(passage =>
+      namesOf(passage.label ?? '', topicOf(part, passage)),
+    ),
+  );
+  return [
+    {part, label: id, names: foldAll([namesOf(id, title)])[0], text: ''},
+    ...passages.map(({label = ''}, passageIndex) => ({
       part,
       passageIndex,
-      label: foldRules(passage.label ?? ''),
-      body: foldRules(wholeText(passage)),
+      label,
+      names: names[passageIndex],
+      text: texts[passageIndex],
     })),
-  ]);
+  ];
+};
+
+const isSubrule = (label: string, rule: string): boolean =>
+  label.startsWith(rule) && /^\d[a-z]+$/.test(label.slice(rule.length - 1));
+
+/**
+ * What bears the query as its name leads, then its subrules. Whole words follow, then word starts,
+ * each in names before texts. The index is made by the first search, even an empty one.
+ */
+export const createRuleSearch = (
+  parts: Part[],
+): ((typed: string) => Place[]) => {
+  let index: Entry[] | undefined;
   return typed => {
-    const query = foldQuery(typed);
+    const entries = (index ??= parts.flatMap(entriesOf));
+    const query = readQuery(typed);
     if (!query) {
       return [];
     }
-    // The longest word rules out the most, soonest.
-    const words = [...new Set(query.split(' '))].sort(
-      (a, b) => b.length - a.length,
+    const [byName, byText] = (['names', 'text'] as const).map(field =>
+      query.fragments.reduce(
+        (left, fragment) =>
+          left.filter(entry => entry[field].includes(fragment)),
+        entries,
+      ),
     );
-    const ranked = RANKS.map((): RuleHit[] => []);
-    for (const entry of entries) {
-      const rank = rankOf(entry, query, words);
-      if (rank) {
-        ranked[RANKS.indexOf(rank)].push(entry);
-      }
-    }
-    return ranked.flat();
+    const named = byName.filter(({names}) => query.exact.test(names));
+    const ranked = named.concat(
+      byName.filter(({names}) => query.nearlyExact.test(names)),
+      ...named.map(rule =>
+        byText.filter(({label}) => isSubrule(label, rule.label)),
+      ),
+      ...query.ways.flatMap(way => [
+        byName.filter(({names}) => matches(names, way)),
+        byText.filter(({text}) => matches(text, way)),
+      ]),
+    );
+    return [...new Set(ranked)];
   };
-};
-
-/** The stretch of a passage in which the query stands. */
-export const excerpt = (passage: Passage, typed: string): string => {
-  const text = wholeText(passage).replace(/\s+/g, ' ');
-  const query = foldQuery(typed);
-  const folded = foldRules(text);
-  const match = folded.indexOf(
-    folded.includes(query) ? query : query.split(' ')[0],
-  );
-  const start = text.lastIndexOf(' ', match - EXCERPT_LEAD) + 1;
-  return (start > 0 ? '…' : '') + text.slice(start, start + EXCERPT_LENGTH);
 };
