@@ -16,6 +16,7 @@ import {StoresContext} from './src/state/hooks';
 import {createQueryClient} from './src/state/queries';
 import type {Stores} from './src/state/stores';
 import {colors} from './src/theme';
+import TouchRoot from './src/touch/TouchRoot';
 
 interface AppProps extends ScreenStackProps {
   stores: Stores;
@@ -40,12 +41,14 @@ const App = ({stores, navigationRef}: AppProps) => {
         <StatusBar barStyle="light-content" />
         <StoresContext value={stores}>
           <QueryClientProvider client={queries}>
-            <ErrorBoundary FallbackComponent={CrashScreen}>
-              {phase === 'ready' && (
-                <ScreenStack navigationRef={navigationRef} />
-              )}
-              {phase === 'unreadable' && <UnreadableScreen />}
-            </ErrorBoundary>
+            <TouchRoot>
+              <ErrorBoundary FallbackComponent={CrashScreen}>
+                {phase === 'ready' && (
+                  <ScreenStack navigationRef={navigationRef} />
+                )}
+                {phase === 'unreadable' && <UnreadableScreen />}
+              </ErrorBoundary>
+            </TouchRoot>
           </QueryClientProvider>
         </StoresContext>
       </SafeAreaProvider>

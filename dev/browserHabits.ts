@@ -26,12 +26,17 @@ const DRAG_DISTANCE = 10;
 /** Stops the clicks that a browser adds and a phone does not. */
 export const stopGhostClicks = (): void => {
   // After a touch on the Table, one would land on whatever the touch has just opened.
-  addEventListener('touchend', event => {
-    const area = (event.target as Element).closest(
-      '[style*="touch-action: none"]',
+  addEventListener('touchstart', ({target}) => {
+    const area = (target as Element).closest(
+      '[style*="touch-action: none"], [style*="touch-action: manipulation"]',
     );
-    if (area && event.cancelable) {
-      event.preventDefault();
+    // On the target itself, which may have left the page by then.
+    if (area) {
+      target?.addEventListener(
+        'touchend',
+        event => event.cancelable && event.preventDefault(),
+        {once: true},
+      );
     }
   });
 

@@ -179,6 +179,7 @@ test.describe('on a desktop', () => {
       'amount-5',
     ]) {
       await phone.find(id).click();
+      await phone.pause();
     }
     await phone.find('plus-2').press('Enter');
     await expectLives(phone, 39, 35, 41, 40);
@@ -192,6 +193,7 @@ test.describe('on a desktop', () => {
       'home-history',
     ]) {
       await phone.find(id).click();
+      await phone.pause();
     }
     const {x, y} = await phone.centre('past-game');
     const {mouse} = phone.page;

@@ -108,6 +108,7 @@ export const common = StyleSheet.create({
   },
   padded: {padding: space.lg, gap: space.md},
   pressed: {opacity: 0.6},
+  flash: {backgroundColor: colors.flash},
   disabled: {opacity: 0.4},
   /** Covers its parent and lets every touch through. */
   overlay: {

@@ -1,4 +1,6 @@
 import type {CDPSession, Locator, Page} from '@playwright/test';
+import {distance} from '../../src/geometry';
+import {DOUBLE_TAP_MS, FINGERTIP} from '../../src/touch/tapRuns';
 
 export interface Point {
   x: number;
@@ -20,6 +22,7 @@ type Target = string | Locator;
 /** Drives the preview with real touch events. */
 export class Phone {
   touches = 0;
+  private recentTaps: (Point & {at: number})[] = [];
 
   constructor(
     readonly page: Page,
@@ -65,16 +68,43 @@ export class Phone {
     this.touches++;
     await this.touch('touchStart', point);
     await this.touch('touchEnd');
+    this.recentTaps = [
+      ...this.recentTaps.slice(-9),
+      {...point, at: Date.now()},
+    ];
   }
 
+  /** Where to tap, once a tap there would not be the second half of a double tap. */
+  async aim(target: Target): Promise<Point> {
+    const point = await this.centre(target);
+    const isInRun = this.recentTaps.some(
+      tap =>
+        distance(tap, point) <= FINGERTIP + 2 && Date.now() - tap.at < 3000,
+    );
+    if (isInRun) {
+      await this.pause();
+    }
+    return point;
+  }
+
+  /** Lets every run of taps end, by the page's own clock. */
+  async pause(): Promise<void> {
+    await this.page.evaluate(
+      ms => new Promise(resolve => setTimeout(() => setTimeout(resolve, ms))),
+      DOUBLE_TAP_MS + 10,
+    );
+    this.recentTaps = [];
+  }
+
+  /** Taps each target on purpose. */
   async tap(...targets: Target[]): Promise<void> {
     for (const target of targets) {
-      await this.tapAt(await this.centre(target));
+      await this.tapAt(await this.aim(target));
     }
   }
 
   async tapTimes(target: Target, times: number): Promise<void> {
-    const point = await this.centre(target);
+    const point = await this.aim(target);
     for (let tap = 0; tap < times; tap++) {
       await this.tapAt(point);
     }
@@ -116,6 +146,7 @@ export class Phone {
     }
     await this.tap('setup-start');
     await this.find('life-0').waitFor();
+    await this.pause();
   }
 
   /** Enters an amount on the keypad of the open amount pad. */

@@ -1,7 +1,8 @@
-import {StyleSheet, Text} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {colors, common, radius, space, type} from '../theme';
 import Icon from './Icon';
 import type {IconName} from './Icon';
+import Label from './Label';
 import Tappable from './Tappable';
 import type {TappableProps} from './Tappable';
 
@@ -31,9 +32,9 @@ const Button = ({
       {...props}
       style={[common.row, styles.button, {backgroundColor}, style]}>
       {icon && <Icon name={icon} size={20} color={color} />}
-      <Text style={[type.strong, type.centred, common.shrink, {color}]}>
+      <Label style={[type.strong, type.centred, common.shrink, {color}]}>
         {label}
-      </Text>
+      </Label>
     </Tappable>
   );
 };

@@ -1,5 +1,6 @@
-import {StyleSheet, Text} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {colors, common, radius, space, type} from '../theme';
+import Label from './Label';
 import Tappable from './Tappable';
 import type {TappableProps} from './Tappable';
 
@@ -16,13 +17,13 @@ const Choice = ({label, detail, selected, style, ...props}: ChoiceProps) => (
     aria-checked={selected}
     {...props}
     style={[common.centre, styles.choice, selected && styles.selected, style]}>
-    <Text style={[type.strong, type.centred, selected && styles.selectedText]}>
+    <Label style={[type.strong, type.centred, selected && styles.selectedText]}>
       {label}
-    </Text>
+    </Label>
     {detail !== undefined && (
-      <Text style={[type.caption, selected && styles.selectedText]}>
+      <Label style={[type.caption, selected && styles.selectedText]}>
         {detail}
-      </Text>
+      </Label>
     )}
   </Tappable>
 );

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
-import {ScrollView, StyleSheet, Text, View} from 'react-native';
+import {StyleSheet, Text, View} from 'react-native';
 import {colors, common, radius, space, type} from '../theme';
+import ScrollArea from '../touch/ScrollArea';
 import Button from './Button';
 import Scrim from './Scrim';
 
@@ -22,13 +23,13 @@ const Dialog = ({
 }: DialogProps) => (
   <View
     role="dialog"
-    aria-modal
+    accessibilityViewIsModal
     onAccessibilityEscape={onCancel}
     style={[StyleSheet.absoluteFill, common.centre]}>
     <Scrim onPress={onCancel} />
     <View style={styles.dialog}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <ScrollArea
+        alwaysBounceVertical={false}
         contentContainerStyle={styles.content}>
         {!!title && (
           <View style={styles.heading}>
@@ -47,7 +48,7 @@ const Dialog = ({
             style={styles.cancel}
           />
         )}
-      </ScrollView>
+      </ScrollArea>
     </View>
   </View>
 );

@@ -1,6 +1,7 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
 import type {MaterialDesignIconsIconName} from '@react-native-vector-icons/material-design-icons/static';
 import {colors} from '../theme';
+import {useScale} from './scale';
 
 export type IconName = MaterialDesignIconsIconName;
 
@@ -11,7 +12,12 @@ interface IconProps {
 }
 
 const Icon = ({name, size = 24, color = colors.text}: IconProps) => (
-  <MaterialDesignIcons name={name} size={size} color={color} aria-hidden />
+  <MaterialDesignIcons
+    name={name}
+    size={size * useScale()}
+    color={color}
+    aria-hidden
+  />
 );
 
 export default Icon;

@@ -1,5 +1,6 @@
 import {StyleSheet, Text, View} from 'react-native';
 import {colors, common, radius, space, type} from '../theme';
+import {useAnnouncement} from '../touch/screenReader';
 import Icon from './Icon';
 
 interface NoticeProps {
@@ -7,15 +8,18 @@ interface NoticeProps {
   detail?: string;
 }
 
-const Notice = ({title, detail}: NoticeProps) => (
-  <View role="alert" aria-live="polite" style={[common.row, styles.notice]}>
-    <Icon name="alert" color={colors.amber} />
-    <View style={common.fill}>
-      <Text style={type.strong}>{title}</Text>
-      {!!detail && <Text style={type.caption}>{detail}</Text>}
+const Notice = ({title, detail}: NoticeProps) => {
+  useAnnouncement([title, detail].join('. '));
+  return (
+    <View role="alert" style={[common.row, styles.notice]}>
+      <Icon name="alert" color={colors.amber} />
+      <View style={common.fill}>
+        <Text style={type.strong}>{title}</Text>
+        {!!detail && <Text style={type.caption}>{detail}</Text>}
+      </View>
     </View>
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   notice: {

@@ -1,6 +1,8 @@
 import type {ReactNode, Ref} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
+import type {ScrollView} from 'react-native';
 import {space} from '../theme';
+import ScrollArea from '../touch/ScrollArea';
 
 interface PageProps {
   ref?: Ref<ScrollView>;
@@ -9,13 +11,12 @@ interface PageProps {
 
 /** A scrolling column of groups. */
 const Page = ({ref, children}: PageProps) => (
-  <ScrollView
+  <ScrollArea
     ref={ref}
     automaticallyAdjustKeyboardInsets
-    keyboardShouldPersistTaps="handled"
     contentContainerStyle={styles.page}>
     {children}
-  </ScrollView>
+  </ScrollArea>
 );
 
 const styles = StyleSheet.create({

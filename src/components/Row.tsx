@@ -1,8 +1,9 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, Text, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {colors, common, radius, space, type} from '../theme';
 import Icon from './Icon';
 import type {IconName} from './Icon';
+import Label from './Label';
 import Tappable from './Tappable';
 import type {TappableProps} from './Tappable';
 
@@ -31,8 +32,8 @@ const Row = ({
       </View>
     )}
     <View style={styles.text}>
-      <Text style={type.strong}>{title}</Text>
-      {!!subtitle && <Text style={type.caption}>{subtitle}</Text>}
+      <Label style={type.strong}>{title}</Label>
+      {!!subtitle && <Label style={type.caption}>{subtitle}</Label>}
       {children}
     </View>
     {trailing}

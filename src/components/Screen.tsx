@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import {useStores} from '../state/hooks';
 import {space} from '../theme';
+import Layer from '../touch/Layer';
 import Notice from './Notice';
 import {useAndroidKeyboard} from './useAndroidKeyboard';
 
@@ -22,9 +23,8 @@ const Screen = ({bare, dialog, children}: ScreenProps) => {
   const saved = useStore(useStores().storage, state => state.saved);
   return (
     <>
-      <View
-        aria-hidden={!!dialog}
-        collapsable={false}
+      <Layer
+        covered={!!dialog}
         style={[
           styles.screen,
           {paddingBottom: bottom + keyboard},
@@ -39,7 +39,7 @@ const Screen = ({bare, dialog, children}: ScreenProps) => {
           </View>
         )}
         {children}
-      </View>
+      </Layer>
       {dialog || null}
     </>
   );

@@ -1,17 +1,19 @@
-import {Pressable, StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {colors} from '../theme';
+import FingerArea from '../touch/FingerArea';
 
 interface ScrimProps {
   onPress?: () => void;
 }
 
 const Scrim = ({onPress}: ScrimProps) => (
-  <Pressable
-    aria-hidden
-    tabIndex={-1}
-    onPress={onPress}
-    style={[StyleSheet.absoluteFill, styles.scrim]}
-  />
+  <FingerArea onFinger={() => ({onLift: onPress})}>
+    <View
+      aria-hidden
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, styles.scrim]}
+    />
+  </FingerArea>
 );
 
 const styles = StyleSheet.create({

@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, Text, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {colors, common} from '../theme';
+import Label from './Label';
 
 interface SectionProps {
   label: string;
@@ -11,9 +12,9 @@ interface SectionProps {
 
 const Section = ({label, style, children}: SectionProps) => (
   <View style={[common.stack, style]}>
-    <Text role="heading" style={styles.label}>
+    <Label role="heading" style={styles.label}>
       {label}
-    </Text>
+    </Label>
     {children}
   </View>
 );

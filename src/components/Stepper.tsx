@@ -1,9 +1,11 @@
-import {StyleSheet, Text, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {TOUCH, colors, radius, space, type} from '../theme';
-import Icon from './Icon';
-import {fitText} from '../wording/textFit';
 import HoldArea from '../touch/HoldArea';
-import type {Steppable} from '../touch/HoldArea';
+import type {Steppable} from '../touch/hold';
+import {fitText} from '../wording/textFit';
+import Icon from './Icon';
+import Label from './Label';
+import {useScale} from './scale';
 
 interface StepperProps {
   label: string;
@@ -23,15 +25,16 @@ const Stepper = ({
   color = colors.text,
   testID,
 }: StepperProps) => {
+  const scale = useScale();
   const button = (name: 'plus' | 'minus', direction: 1 | -1) => (
     <HoldArea
       testID={`${testID}-${name}`}
-      label={`${label}, ${name} 1`}
+      aria-label={`${label}, ${name} 1`}
       target={target}
       direction={direction}
-      width={TOUCH}
-      height={TOUCH}
-      scrolls
+      width={TOUCH * scale}
+      height={TOUCH * scale}
+      kind="stepper"
       style={styles.button}>
       <Icon name={name} />
     </HoldArea>
@@ -43,13 +46,17 @@ const Stepper = ({
   return (
     <View style={styles.stepper}>
       {button('minus', -1)}
-      <Text
+      <Label
         testID={`${testID}-value`}
         aria-label={`${label}: ${value}`}
         allowFontScaling={false}
-        style={[type.number, type.centred, styles.value, {color, fontSize}]}>
+        style={[
+          type.number,
+          type.centred,
+          {color, fontSize, minWidth: VALUE_WIDTH * scale},
+        ]}>
         {value}
-      </Text>
+      </Label>
       {button('plus', 1)}
     </View>
   );
@@ -58,7 +65,6 @@ const Stepper = ({
 const styles = StyleSheet.create({
   stepper: {flexDirection: 'row', alignItems: 'center'},
   button: {borderRadius: radius.control, backgroundColor: colors.raised},
-  value: {minWidth: VALUE_WIDTH},
 });
 
 export default Stepper;

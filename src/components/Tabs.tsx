@@ -1,5 +1,6 @@
-import {StyleSheet, Text, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {colors, common, space, type} from '../theme';
+import Label from './Label';
 import Tappable from './Tappable';
 
 interface TabsProps<T extends string> {
@@ -29,9 +30,9 @@ const Tabs = <T extends string>({
           styles.tab,
           tab === selected && styles.selected,
         ]}>
-        <Text style={[type.strong, tab !== selected && styles.idle]}>
+        <Label style={[type.strong, tab !== selected && styles.idle]}>
           {labels[tab]}
-        </Text>
+        </Label>
       </Tappable>
     ))}
   </View>

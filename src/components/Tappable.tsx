@@ -1,27 +1,26 @@
-import {Pressable, StyleSheet} from 'react-native';
-import type {PressableProps, StyleProp, ViewStyle} from 'react-native';
 import {TOUCH, common} from '../theme';
+import {useTouchScope} from '../touch/context';
+import FingerButton from '../touch/FingerButton';
+import type {ButtonBaseProps} from '../touch/FingerButton';
+import PlainButton from '../touch/PlainButton';
+import {useScale} from './scale';
 
-export interface TappableProps extends Omit<PressableProps, 'style'> {
-  style?: StyleProp<ViewStyle>;
-}
+export type TappableProps = ButtonBaseProps;
 
 /** The base of every ordinary control: thumb-sized, and dimmed while pressed. */
-const Tappable = ({style, ...props}: TappableProps) => (
-  <Pressable
-    role="button"
-    {...props}
-    style={({pressed}) => [
-      styles.target,
-      style,
-      pressed && common.pressed,
-      props.disabled && common.disabled,
-    ]}
-  />
-);
-
-const styles = StyleSheet.create({
-  target: {minWidth: TOUCH, minHeight: TOUCH},
-});
+const Tappable = ({style, ...props}: TappableProps) => {
+  const Base = useTouchScope().crowded ? FingerButton : PlainButton;
+  const least = TOUCH * useScale();
+  return (
+    <Base
+      {...props}
+      style={[
+        {minWidth: least, minHeight: least},
+        style,
+        props.disabled && common.disabled,
+      ]}
+    />
+  );
+};
 
 export default Tappable;

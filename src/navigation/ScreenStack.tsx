@@ -2,7 +2,7 @@ import {DarkTheme, NavigationContainer} from '@react-navigation/native';
 import type {NavigationContainerRef, Theme} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {NativeStackNavigationOptions} from '@react-navigation/native-stack';
-import type {Ref} from 'react';
+import type {ReactNode, Ref} from 'react';
 import CardFinderScreen from '../screens/cards/CardFinderScreen';
 import CardScreen from '../screens/cards/CardScreen';
 import DiceScreen from '../screens/dice/DiceScreen';
@@ -19,6 +19,8 @@ import SetupScreen from '../screens/setup/SetupScreen';
 import TableScreen from '../screens/table/TableScreen';
 import {nameOf} from '../state/cards';
 import {colors} from '../theme';
+import {useTouchScope} from '../touch/context';
+import FocusLayer from './FocusLayer';
 import type {Routes} from './routes';
 
 export interface ScreenStackProps {
@@ -59,62 +61,70 @@ const TABLE: NativeStackNavigationOptions = {
   contentStyle: {backgroundColor: colors.table},
 };
 
-const ScreenStack = ({navigationRef}: ScreenStackProps) => (
-  <NavigationContainer
-    ref={navigationRef}
-    theme={THEME}
-    documentTitle={{enabled: false}}>
-    <Stack.Navigator screenOptions={EVERY_SCREEN}>
-      <Stack.Screen
-        name="Home"
-        getComponent={() => HomeScreen}
-        options={{headerShown: false}}
-      />
-      <Stack.Screen
-        name="Setup"
-        getComponent={() => SetupScreen}
-        options={{title: 'New game'}}
-      />
-      <Stack.Screen
-        name="Table"
-        getComponent={() => TableScreen}
-        options={TABLE}
-      />
-      <Stack.Screen name="History" getComponent={() => HistoryScreen} />
-      <Stack.Screen
-        name="PastGame"
-        getComponent={() => PastGameScreen}
-        options={{title: 'Past game'}}
-      />
-      <Stack.Screen name="Dice" getComponent={() => DiceScreen} />
-      <Stack.Screen name="Rulebook" getComponent={() => RulebookScreen} />
-      <Stack.Screen
-        name="RuleChapter"
-        getComponent={() => ChapterScreen}
-        options={titled}
-      />
-      <Stack.Screen
-        name="RulePart"
-        getComponent={() => PartScreen}
-        options={titled}
-      />
-      <Stack.Screen name="Settings" getComponent={() => AppSettingsScreen} />
-      <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
-      <Stack.Screen
-        name="CardFinder"
-        getComponent={() => CardFinderScreen}
-        options={({route}) => ({
-          title: route.params ? 'Choose artwork' : 'Card search',
-        })}
-      />
-      <Stack.Screen
-        name="Card"
-        getComponent={() => CardScreen}
-        options={({route}) => ({title: nameOf(route.params.ref)})}
-      />
-      <Stack.Screen name="Scan" getComponent={() => ScanScreen} />
-    </Stack.Navigator>
-  </NavigationContainer>
+const inLayer = ({children}: {children: ReactNode}) => (
+  <FocusLayer>{children}</FocusLayer>
 );
+
+const ScreenStack = ({navigationRef}: ScreenStackProps) => {
+  const {touches} = useTouchScope();
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={THEME}
+      onStateChange={() => touches.retire()}
+      documentTitle={{enabled: false}}>
+      <Stack.Navigator screenOptions={EVERY_SCREEN} screenLayout={inLayer}>
+        <Stack.Screen
+          name="Home"
+          getComponent={() => HomeScreen}
+          options={{headerShown: false}}
+        />
+        <Stack.Screen
+          name="Setup"
+          getComponent={() => SetupScreen}
+          options={{title: 'New game'}}
+        />
+        <Stack.Screen
+          name="Table"
+          getComponent={() => TableScreen}
+          options={TABLE}
+        />
+        <Stack.Screen name="History" getComponent={() => HistoryScreen} />
+        <Stack.Screen
+          name="PastGame"
+          getComponent={() => PastGameScreen}
+          options={{title: 'Past game'}}
+        />
+        <Stack.Screen name="Dice" getComponent={() => DiceScreen} />
+        <Stack.Screen name="Rulebook" getComponent={() => RulebookScreen} />
+        <Stack.Screen
+          name="RuleChapter"
+          getComponent={() => ChapterScreen}
+          options={titled}
+        />
+        <Stack.Screen
+          name="RulePart"
+          getComponent={() => PartScreen}
+          options={titled}
+        />
+        <Stack.Screen name="Settings" getComponent={() => AppSettingsScreen} />
+        <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+        <Stack.Screen
+          name="CardFinder"
+          getComponent={() => CardFinderScreen}
+          options={({route}) => ({
+            title: route.params ? 'Choose artwork' : 'Card search',
+          })}
+        />
+        <Stack.Screen
+          name="Card"
+          getComponent={() => CardScreen}
+          options={({route}) => ({title: nameOf(route.params.ref)})}
+        />
+        <Stack.Screen name="Scan" getComponent={() => ScanScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
 
 export default ScreenStack;

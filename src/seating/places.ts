@@ -1,14 +1,5 @@
+import type {Box, Size} from '../geometry';
 import type {Layout} from './layouts';
-
-export interface Size {
-  width: number;
-  height: number;
-}
-
-export interface Box extends Size {
-  left: number;
-  top: number;
-}
 
 /** Degrees clockwise: 0 faces the phone's bottom edge, 90 its left. */
 export type Turn = 0 | 90 | 180 | 270;

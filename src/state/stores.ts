@@ -2,8 +2,6 @@ import {createStore} from 'zustand';
 import type {StoreApi} from 'zustand';
 import {createGameArchive} from '../services/gameArchive';
 import type {GameArchive} from '../services/gameArchive';
-import {createHolds} from '../services/holds';
-import type {Holds} from '../services/holds';
 import {DEFAULT_GROUP, GroupSchema, groupAfter} from '../services/group';
 import type {Group} from '../services/group';
 import {DEFAULT_SETTINGS, SettingsSchema} from '../services/settings';
@@ -28,7 +26,6 @@ interface StorageState {
 export interface Stores {
   device: Device;
   archive: GameArchive;
-  holds: Holds;
   storage: StoreApi<StorageState>;
   games: GameStore;
   cards: CardLibrary;
@@ -50,7 +47,6 @@ export const createStores = (device: Device): Stores => {
     storage.setState({saved}),
   );
   const archive = createGameArchive(saver);
-  const holds = createHolds();
   const games = createGameStore(archive, device.randomBytes);
   const settings = createSavedStore(
     createSlot(saver, 'settings', SettingsSchema),
@@ -88,7 +84,6 @@ export const createStores = (device: Device): Stores => {
   return {
     device,
     archive,
-    holds,
     storage,
     games,
     cards,
@@ -109,10 +104,7 @@ export const createStores = (device: Device): Stores => {
         storage.setState({phase: 'unreadable'});
       }
     },
-    suspend() {
-      holds.endAll();
-      return saver.flush();
-    },
+    suspend: saver.flush,
     tick() {
       if (settings.getState().haptics) {
         device.hapticTick();

@@ -1,97 +1,41 @@
-import {
-  useImperativeHandle,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
-import type {Ref} from 'react';
-import {StyleSheet, View} from 'react-native';
-import type {ViewProps} from 'react-native';
+import {useMemo} from 'react';
+import type {ReactElement} from 'react';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
-import {colors, common} from '../theme';
+import type {Point} from '../geometry';
+import {useSurface} from './context';
 import {trackFingers} from './trackFingers';
-import type {FingerTarget} from './trackFingers';
+import type {PlacedFinger} from './trackFingers';
+import {useLatest} from './useLatest';
 
-export interface AreaProps extends ViewProps {
-  label: string;
-  width: number;
-  height: number;
-  /** Lets a scroll view around the area take the touch. */
-  scrolls?: boolean;
+interface FingerAreaProps {
+  /** Given where a finger lands, in the view's own frame. */
+  onFinger: (point: Point) => PlacedFinger;
+  /** When this changes, the area is no longer what a run of taps was aimed at. */
+  look?: unknown;
+  /** One view that is not collapsable. */
+  children: ReactElement;
 }
-
-interface FingerAreaProps extends AreaProps {
-  onFinger: FingerTarget['onFinger'];
-  /** What a screen reader's double tap does. */
-  onActivate: () => void;
-}
-
-type SetLit = (lit: boolean) => void;
-
-interface SurfaceProps extends ViewProps {
-  light: Ref<SetLit>;
-}
-
-const ACTIONS = [{name: 'activate'}];
-
-/** Holds its own flash, so that a press redraws nothing else. */
-const Surface = ({light, style, ...props}: SurfaceProps) => {
-  const [lit, setLit] = useState(false);
-  useImperativeHandle(light, () => setLit, []);
-  return (
-    <View collapsable={false} {...props} style={[style, lit && styles.lit]} />
-  );
-};
 
 /**
- * A target that hears each finger on it, whatever other fingers do. React Native's own touches
- * have one responder for the whole app, so this listens through gesture-handler.
+ * Hears each finger on a view, whatever other fingers do. React Native's own touches have one
+ * responder for the whole app, so this listens through gesture-handler.
  */
-const FingerArea = ({
-  label,
-  width,
-  height,
-  scrolls,
-  onFinger,
-  onActivate,
-  style,
-  ...props
-}: FingerAreaProps) => {
-  const light = useRef<SetLit>(null);
-  const target = useRef<FingerTarget>(null);
-
-  useLayoutEffect(() => {
-    target.current = {width, height, onFinger};
-    return () => {
-      target.current = null;
-    };
-  }, [width, height, onFinger]);
-
+const FingerArea = ({onFinger, look, children}: FingerAreaProps) => {
+  const scope = useSurface(look);
+  const latest = useLatest(onFinger);
   const gesture = usePanGesture(
-    useMemo(() => trackFingers(target, lit => light.current?.(lit)), []),
+    useMemo(
+      () => trackFingers(scope, point => latest.current(point)),
+      [scope, latest],
+    ),
   );
-
   return (
     <GestureDetector
       gesture={gesture}
-      touchAction={scrolls ? 'manipulation' : 'none'}>
-      <Surface
-        light={light}
-        accessible
-        role="button"
-        aria-label={label}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={onActivate}
-        {...props}
-        style={[common.centre, {width, height}, style]}
-      />
+      touchAction={scope.scrolls ? 'manipulation' : 'none'}>
+      {children}
     </GestureDetector>
   );
 };
-
-const styles = StyleSheet.create({
-  lit: {backgroundColor: colors.flash},
-});
 
 export default FingerArea;

@@ -1,59 +1,71 @@
-import {useEffect, useRef} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {useRef} from 'react';
+import type {ViewProps} from 'react-native';
+import type {Size} from '../geometry';
 import {useStores} from '../state/hooks';
+import {common} from '../theme';
 import FingerArea from './FingerArea';
-import type {AreaProps} from './FingerArea';
-import type {Finger} from './trackFingers';
+import {startHold} from './hold';
+import type {Steppable} from './hold';
+import PressedView from './PressedView';
+import type {CountFinger} from './PressedView';
+import {announce, asButton} from './screenReader';
 
-/** A number that steps act on. */
-export interface Steppable {
-  /** Returns the way to take the step back, or nothing if it changed nothing. */
-  step(by: number): (() => void) | undefined;
-  read(): number;
-}
-
-interface HoldAreaProps extends AreaProps {
+interface HoldAreaProps extends ViewProps, Size {
   target: Steppable;
   direction: 1 | -1;
+  kind: 'half' | 'stepper';
 }
 
 /** Steps once as a finger lands, and repeats while it stays. */
-const HoldArea = ({target, direction, ...props}: HoldAreaProps) => {
-  const {holds, tick} = useStores();
-  const running = useRef(new Set<() => void>()).current;
-
-  useEffect(() => () => running.forEach(end => end()), [running]);
+const HoldArea = ({
+  target,
+  direction,
+  kind,
+  width,
+  height,
+  style,
+  ...props
+}: HoldAreaProps) => {
+  const {tick} = useStores();
+  const fingers = useRef<CountFinger>(null);
 
   const step = (size: number) => {
-    const takeBack = target.step(size * direction);
-    if (takeBack) {
+    const changed = target.step(size * direction);
+    if (changed) {
       tick();
     }
-    return takeBack;
+    return changed;
   };
 
-  const onFinger = (): Finger => {
-    let takeBack = step(1);
-    const end = holds.start(size => {
-      takeBack = undefined;
-      step(size);
-    });
-    running.add(end);
+  const onFinger = () => {
+    fingers.current?.(1);
+    const hold = startHold(kind, step, size =>
+      target.takeBack(size * direction),
+    );
     return {
+      box: {left: 0, top: 0, width, height},
+      onTaken: hold.takeBack,
       onLeave() {
-        end();
-        running.delete(end);
+        hold.stop();
+        fingers.current?.(-1);
       },
-      onCancel: () => takeBack?.(),
     };
   };
 
-  const onActivate = () => {
-    step(1);
-    AccessibilityInfo.announceForAccessibility(String(target.read()));
-  };
-
-  return <FingerArea {...props} onFinger={onFinger} onActivate={onActivate} />;
+  return (
+    <FingerArea onFinger={onFinger}>
+      <PressedView
+        {...asButton(() => {
+          step(1);
+          announce(String(target.read()));
+        })}
+        {...props}
+        fingers={fingers}
+        pressedStyle={common.flash}
+        style={[common.centre, {width, height}, style]}
+      />
+    </FingerArea>
+  );
 };
 
 export default HoldArea;

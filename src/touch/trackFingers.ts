@@ -1,85 +1,82 @@
-import type {RefObject} from 'react';
 import {Platform} from 'react-native';
 import {State} from 'react-native-gesture-handler';
 import type {PanGestureConfig} from 'react-native-gesture-handler';
+import {contains, distance} from '../geometry';
+import type {Box, Point} from '../geometry';
+import type {TouchScope} from './context';
+import {FINGERTIP} from './tapRuns';
+import type {Finger, Press} from './touches';
 
-/** What becomes of one finger after it lands. */
-export interface Finger {
-  /** It no longer presses the target, for any reason. */
-  onLeave?(): void;
-  /** It was lifted without having slid off. */
-  onLift?(): void;
-  /** The system took the touch. */
-  onCancel?(): void;
+export interface PlacedFinger extends Finger {
+  /** Where it has to stay. Without this, that is within a fingertip of where it landed. */
+  box?: Box;
 }
 
-export interface FingerTarget {
-  width: number;
-  height: number;
-  onFinger(): Finger;
+interface Tracked {
+  press: Press;
+  landedAt: Point;
+  box?: Box;
 }
-
-/** In a browser an inactive pan reports no moves outside its view, so it is made to fail there. */
-const FAILS_OUTSIDE = Platform.OS === 'web';
 
 /** How far a finger may roll past the edge before it has slid off. */
 const SLOP = 6;
 
 /** A pan that never activates, and so never competes with a finger elsewhere. */
 export const trackFingers = (
-  target: RefObject<FingerTarget | null>,
-  onPressedChange: (pressed: boolean) => void,
+  {touches, surfaces, scrolls}: TouchScope,
+  onFinger: (point: Point) => PlacedFinger,
 ): PanGestureConfig => {
-  const fingers = new Map<number, Finger | undefined>();
-  const pressing = new Set<number>();
+  const fingers = new Map<number, Tracked>();
+  // In a browser an inactive pan reports no moves outside its view, so it is made to fail there.
+  const failsOutside = Platform.OS === 'web' && !scrolls;
 
-  const leave = (id: number): boolean => {
-    const wasPressing = pressing.delete(id);
-    if (wasPressing) {
-      fingers.get(id)?.onLeave?.();
-      onPressedChange(pressing.size > 0);
+  const follow = (touch: Point & {id: number}): void => {
+    const finger = fingers.get(touch.id);
+    const isOff =
+      finger &&
+      (finger.box
+        ? !contains(finger.box, touch, SLOP)
+        : distance(finger.landedAt, touch) > FINGERTIP);
+    if (isOff) {
+      finger.press.slideOff();
     }
-    return wasPressing;
+  };
+  const drop = (press?: Press): void => {
+    press?.slideOff();
+    press?.lift();
   };
 
   return {
     manualActivation: true,
     runOnJS: true,
     disableReanimated: true,
-    shouldCancelWhenOutside: FAILS_OUTSIDE,
+    shouldCancelWhenOutside: failsOutside,
     onTouchesDown({changedTouches}) {
-      for (const {id} of changedTouches) {
-        leave(id);
-        fingers.set(id, target.current?.onFinger());
-        pressing.add(id);
+      for (const {id, x, y, absoluteX, absoluteY} of changedTouches) {
+        drop(fingers.get(id)?.press);
+        const landedAt = {x, y};
+        let finger: PlacedFinger | undefined;
+        const press = touches.press(
+          {x: absoluteX, y: absoluteY},
+          surfaces,
+          () => (finger = onFinger(landedAt)),
+        );
+        fingers.set(id, {press, landedAt, box: finger?.box});
       }
-      onPressedChange(true);
     },
     onTouchesMove({changedTouches}) {
-      const {width = 0, height = 0} = target.current ?? {};
-      for (const {id, x, y} of changedTouches) {
-        if (Math.min(x, y, width - x, height - y) < -SLOP) {
-          leave(id);
-        }
-      }
+      changedTouches.forEach(follow);
     },
     onTouchesUp({changedTouches}) {
-      for (const {id} of changedTouches) {
-        if (leave(id)) {
-          fingers.get(id)?.onLift?.();
-        }
-        fingers.delete(id);
+      for (const touch of changedTouches) {
+        follow(touch);
+        fingers.get(touch.id)?.press.lift();
+        fingers.delete(touch.id);
       }
     },
     onTouchesCancel({state}) {
-      const slidOff = FAILS_OUTSIDE && state === State.FAILED;
-      for (const [id, finger] of fingers) {
-        leave(id);
-        // Unmounting cancels touches too, but that is not the system taking them.
-        if (target.current && !slidOff) {
-          finger?.onCancel?.();
-        }
-      }
+      const slidOff = failsOutside && state === State.FAILED;
+      fingers.forEach(({press}) => (slidOff ? drop(press) : press.cancel()));
       fingers.clear();
     },
   };

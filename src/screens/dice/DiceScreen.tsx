@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {AccessibilityInfo, Text, View} from 'react-native';
+import {Text, View} from 'react-native';
 import {createStore, useStore} from 'zustand';
 import Button from '../../components/Button';
 import Choice from '../../components/Choice';
@@ -10,13 +10,14 @@ import Page from '../../components/Page';
 import PlayerChoices from '../../components/PlayerChoices';
 import Screen from '../../components/Screen';
 import Stepper from '../../components/Stepper';
-import type {Steppable} from '../../touch/HoldArea';
+import type {Steppable} from '../../touch/hold';
 import {clamp} from '../../clamp';
 import {DIE_SIDES, MAX_DICE, rollDice, sumOf} from '../../game/dice';
 import type {Roll} from '../../game/types';
 import {activeGame} from '../../state/gameStore';
 import {useStores} from '../../state/hooks';
 import {common, type} from '../../theme';
+import {announce} from '../../touch/screenReader';
 import DiceTray from './DiceTray';
 
 const useDiceCount = (): [number, Steppable] => {
@@ -28,10 +29,9 @@ const useDiceCount = (): [number, Steppable] => {
       step(by) {
         const before = count.getState();
         count.setState(clamp(before + by, 1, MAX_DICE));
-        return count.getState() === before
-          ? undefined
-          : () => count.setState(before);
+        return count.getState() !== before;
       },
+      takeBack: by => count.setState(now => clamp(now - by, 1, MAX_DICE)),
     },
   ];
 };
@@ -55,9 +55,7 @@ const DiceScreen = () => {
     setLatest(({serial}) => ({serial: serial + 1, roll}));
     games.dispatch({kind: 'roll', roll});
     tick();
-    AccessibilityInfo.announceForAccessibility(
-      `${roll.diceResults.join(', ')}. Sum ${sumOf(roll.diceResults)}`,
-    );
+    announce(`${roll.diceResults.join(', ')}. Sum ${sumOf(roll.diceResults)}`);
   };
 
   return (

@@ -28,6 +28,7 @@ const GameMenu = ({onGo, onClose}: GameMenuProps) => {
   if (question === 'reset') {
     return (
       <Dialog
+        key={question}
         title="Reset the game?"
         message="Life, counters and commander damage go back to the start. Players and backgrounds stay, and Undo brings it all back."
         onCancel={onClose}>
@@ -43,7 +44,7 @@ const GameMenu = ({onGo, onClose}: GameMenuProps) => {
 
   if (question === 'end') {
     return (
-      <Dialog title="How did the game end?" onCancel={onClose}>
+      <Dialog key={question} title="How did the game end?" onCancel={onClose}>
         {players.map(({id, seat, name, color}) => (
           <Button
             key={id}

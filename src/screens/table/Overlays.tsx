@@ -1,4 +1,5 @@
-import type {Box, Seating} from '../../seating/places';
+import type {Box} from '../../geometry';
+import type {Seating} from '../../seating/places';
 import type {RouteProps} from '../../navigation/routes';
 import GameMenu from './GameMenu';
 import type {MenuDestination} from './GameMenu';

@@ -1,17 +1,17 @@
 import {useCallback, useEffect, useMemo, useState} from 'react';
-import {View} from 'react-native';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import {arrangeSeats} from '../../seating/places';
-import type {Box} from '../../seating/places';
+import type {Box} from '../../geometry';
 import {findLayout} from '../../seating/layouts';
 import type {RouteProps} from '../../navigation/routes';
 import {useBackAction} from '../../navigation/useBackAction';
 import {useSession, useStores} from '../../state/hooks';
 import {common} from '../../theme';
+import Layer from '../../touch/Layer';
 import Board from './Board';
 import Overlays from './Overlays';
 import type {Overlay} from './Overlays';
@@ -42,7 +42,6 @@ const useKeepAwake = (playing: boolean): void => {
 };
 
 const TableScreen = ({navigation}: RouteProps<'Table'>) => {
-  const {holds} = useStores();
   const gameId = useSession(({game}) => game.id);
   const finished = useSession(({game}) => game.status === 'finished');
   const layout = useSession(({game}) =>
@@ -58,22 +57,17 @@ const TableScreen = ({navigation}: RouteProps<'Table'>) => {
 
   useKeepAwake(!finished);
   useBackAction(!finished, covered ? close : openMenu);
-  useEffect(() => {
-    if (covered) {
-      holds.endAll();
-    }
-  }, [holds, covered]);
 
   return (
-    <>
-      <View aria-hidden={covered} collapsable={false} style={common.fill}>
+    <Layer crowded style={common.fill}>
+      <Layer covered={covered} style={common.fill}>
         <Board
           key={gameId}
           seating={seating}
           onOpenSheet={setOverlay}
           onOpenMenu={openMenu}
         />
-      </View>
+      </Layer>
       <Overlays
         navigation={navigation}
         overlay={finished ? 'result' : overlay}
@@ -81,7 +75,7 @@ const TableScreen = ({navigation}: RouteProps<'Table'>) => {
         area={area}
         onClose={close}
       />
-    </>
+    </Layer>
   );
 };
 

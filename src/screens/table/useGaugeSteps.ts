@@ -1,4 +1,4 @@
-import type {Steppable} from '../../touch/HoldArea';
+import type {Steppable} from '../../touch/hold';
 import {readGauge} from '../../game/table';
 import type {Gauge} from '../../game/types';
 import {requireSession} from '../../state/gameStore';
@@ -8,9 +8,7 @@ export const useGaugeSteps = (gauge: Gauge): Steppable => {
   const {games} = useStores();
   return {
     read: () => readGauge(requireSession(games.getState()).table, gauge),
-    step: by =>
-      games.dispatch({kind: 'step', gauge, by})
-        ? () => games.dispatch({kind: 'takeBack', gauge, by})
-        : undefined,
+    step: by => games.dispatch({kind: 'step', gauge, by}),
+    takeBack: by => games.dispatch({kind: 'takeBack', gauge, by}),
   };
 };

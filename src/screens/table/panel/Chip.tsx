@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {Box} from '../../../seating/places';
+import type {Box} from '../../../geometry';
 import {capped} from '../../../wording/terms';
 import {colors, common} from '../../../theme';
 import FittedText from '../FittedText';

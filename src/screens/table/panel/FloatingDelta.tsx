@@ -5,7 +5,7 @@ import type {CSSTransitionProperties} from 'react-native-reanimated';
 import {createStore, useStore} from 'zustand';
 import type {StoreApi} from 'zustand';
 import {useMotion} from '../../../components/motion';
-import type {Box} from '../../../seating/places';
+import type {Box} from '../../../geometry';
 import {capped, signed} from '../../../wording/terms';
 import {MERGE_WINDOW_MS, lifeSwing} from '../../../game/steps';
 import {useStores} from '../../../state/hooks';

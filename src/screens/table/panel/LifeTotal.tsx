@@ -1,4 +1,4 @@
-import type {Box, Size} from '../../../seating/places';
+import type {Box, Size} from '../../../geometry';
 import {capped} from '../../../wording/terms';
 import {useSession} from '../../../state/hooks';
 import FittedText from '../FittedText';

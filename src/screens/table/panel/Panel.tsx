@@ -34,14 +34,16 @@ const Panel = ({player, place, onOpenSheet}: PanelProps) => {
       <HoldArea
         {...half}
         testID={`plus-${seat}`}
-        label={`${name}: gain 1 life`}
+        kind="half"
+        aria-label={`${name}: gain 1 life`}
         direction={1}
         style={styles.upper}
       />
       <HoldArea
         {...half}
         testID={`minus-${seat}`}
-        label={`${name}: lose 1 life`}
+        kind="half"
+        aria-label={`${name}: lose 1 life`}
         direction={-1}
         style={styles.lower}
       />

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
-import type {Box, Size} from '../../../seating/places';
+import type {Box, Size} from '../../../geometry';
 import {threatsTo} from '../../../game/commanders';
 import {eliminationReason} from '../../../game/elimination';
 import {COUNTERS} from '../../../game/types';

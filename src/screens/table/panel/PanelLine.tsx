@@ -1,4 +1,4 @@
-import type {Box} from '../../../seating/places';
+import type {Box} from '../../../geometry';
 import {fitText} from '../../../wording/textFit';
 import FittedText from '../FittedText';
 import {panelStyles} from './panelStyles';

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import Icon from '../../../components/Icon';
 import PlayerBadge from '../../../components/PlayerBadge';
-import type {Box} from '../../../seating/places';
+import type {Box} from '../../../geometry';
 import {COUNTER_LOOKS, commanderName} from '../../../wording/terms';
 import type {Threat} from '../../../game/commanders';
 import {isNearLethal} from '../../../game/elimination';

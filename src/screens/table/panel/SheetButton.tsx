@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import Icon from '../../../components/Icon';
-import type {Size} from '../../../seating/places';
-import TouchButton from '../../../touch/TouchButton';
+import type {Size} from '../../../geometry';
+import Tappable from '../../../components/Tappable';
 import type {Player} from '../../../game/types';
 import {useSession} from '../../../state/hooks';
 import {TOUCH, colors, common, radius, space} from '../../../theme';
@@ -19,13 +19,11 @@ const SheetButton = ({player, panel, onPress}: SheetButtonProps) => {
   const {width, height} = sheetButtonSize(panel);
   const [short, long] = commander ? ['CMDR', 'Cmdr dmg'] : ['MORE', 'Counters'];
   return (
-    <TouchButton
+    <Tappable
       testID={`open-sheet-${player.seat}`}
-      label={`${player.name}: ${commander ? 'commander damage, ' : ''}counters and options`}
-      width={width}
-      height={height}
+      aria-label={`${player.name}: ${commander ? 'commander damage, ' : ''}counters and options`}
       onPress={onPress}
-      style={styles.button}>
+      style={[styles.button, {width: width, height: height}, common.centre]}>
       <View style={[common.centre, styles.tile]}>
         <Icon
           name={commander ? 'sword-cross' : 'tune-variant'}
@@ -36,7 +34,7 @@ const SheetButton = ({player, panel, onPress}: SheetButtonProps) => {
           {width > TOUCH ? long : short}
         </FittedText>
       </View>
-    </TouchButton>
+    </Tappable>
   );
 };
 

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import type {Box} from '../../../seating/places';
+import type {Box} from '../../../geometry';
 import {fitText} from '../../../wording/textFit';
 import {REASON_NAMES} from '../../../wording/terms';
 import type {EliminationReason} from '../../../game/types';

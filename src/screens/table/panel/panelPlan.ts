@@ -1,4 +1,4 @@
-import type {Box, Size} from '../../../seating/places';
+import type {Box, Size} from '../../../geometry';
 import {clamp} from '../../../clamp';
 import {TOUCH} from '../../../theme';
 

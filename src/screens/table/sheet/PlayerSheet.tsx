@@ -1,7 +1,8 @@
 import {useEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
 import PlayerBadge from '../../../components/PlayerBadge';
-import type {Box, Place} from '../../../seating/places';
+import type {Box} from '../../../geometry';
+import type {Place} from '../../../seating/places';
 import Tabs from '../../../components/Tabs';
 import {usePlayers, useSession} from '../../../state/hooks';
 import AmountPad from './AmountPad';

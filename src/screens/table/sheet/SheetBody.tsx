@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {space} from '../../../theme';
+import ScrollArea from '../../../touch/ScrollArea';
 
 interface SheetBodyProps {
   wide: boolean;
@@ -10,15 +11,14 @@ interface SheetBodyProps {
 }
 
 const SheetBody = ({wide, children, aside}: SheetBodyProps) => (
-  <ScrollView
+  <ScrollArea
     testID="sheet-body"
     alwaysBounceVertical={false}
     persistentScrollbar
-    keyboardShouldPersistTaps="handled"
     contentContainerStyle={[styles.body, wide && styles.columns]}>
     <View style={[styles.part, wide && styles.main]}>{children}</View>
     {aside && <View style={[styles.part, wide && styles.aside]}>{aside}</View>}
-  </ScrollView>
+  </ScrollArea>
 );
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import {seenSize} from '../../../seating/places';
-import type {Box, Place} from '../../../seating/places';
+import type {Box} from '../../../geometry';
+import type {Place} from '../../../seating/places';
 import {clamp} from '../../../clamp';
 
 export interface SheetPlan {

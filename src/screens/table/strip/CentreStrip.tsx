@@ -4,11 +4,12 @@ import {describeEntry} from '../../../wording/describeEntry';
 import Icon from '../../../components/Icon';
 import {placeStyle, seenSize} from '../../../seating/places';
 import type {Place} from '../../../seating/places';
-import TouchButton from '../../../touch/TouchButton';
+import Tappable from '../../../components/Tappable';
 import {nextRedo, nextUndo} from '../../../game/undo';
 import {activeGame} from '../../../state/gameStore';
 import {useSession, useStores} from '../../../state/hooks';
 import {TOUCH, colors, common, radius} from '../../../theme';
+import {useTouchScope} from '../../../touch/context';
 import DeclareOffer from './DeclareOffer';
 import StripMessage from './StripMessage';
 import type {Message} from './StripMessage';
@@ -26,6 +27,7 @@ const DIRECTIONS = {
 
 const CentreStrip = ({place, onOpenMenu}: CentreStripProps) => {
   const {games, tick} = useStores();
+  const {touches} = useTouchScope();
   const canUndo = useSession(({game}) => !!nextUndo(game.log));
   const canRedo = useSession(({game}) => !!nextRedo(game.log));
   const [message, setMessage] = useState<Message>();
@@ -46,6 +48,7 @@ const CentreStrip = ({place, onOpenMenu}: CentreStripProps) => {
     const event = game && next(game.log);
     if (event) {
       const {what, player} = describeEntry(event, game.players);
+      touches.endHolds();
       games.dispatch({kind});
       tick();
       setMessage({text: `${done} ${what.toLowerCase()}`, who: player?.name});
@@ -62,13 +65,12 @@ const CentreStrip = ({place, onOpenMenu}: CentreStripProps) => {
     enabled: boolean,
     onPress: () => void,
   ) => (
-    <TouchButton
+    <Tappable
       testID={`table-${name}`}
-      label={label}
+      aria-label={label}
       aria-disabled={!enabled}
-      width={buttonWidth}
-      height={TOUCH}
-      onPress={onPress}>
+      onPress={onPress}
+      style={[{width: buttonWidth, height: TOUCH}, common.centre]}>
       <View
         style={[
           common.centre,
@@ -79,7 +81,7 @@ const CentreStrip = ({place, onOpenMenu}: CentreStripProps) => {
         ]}>
         <Icon name={name} />
       </View>
-    </TouchButton>
+    </Tappable>
   );
 
   return (

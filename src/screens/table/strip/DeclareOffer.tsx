@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
-import TouchButton from '../../../touch/TouchButton';
+import Tappable from '../../../components/Tappable';
 import {offeredOutcome} from '../../../game/elimination';
 import {useSession, useStores} from '../../../state/hooks';
 import {TOUCH, colors, common, radius, space, type} from '../../../theme';
@@ -18,19 +18,18 @@ const DeclareOffer = ({room}: DeclareOfferProps) => {
   }
   const label = `Declare ${outcome.result}`;
   return (
-    <TouchButton
+    <Tappable
       testID="declare-result"
-      label={label}
-      width={Math.min(room, 180)}
-      height={TOUCH}
-      onPress={() => games.dispatch({kind: 'finish', outcome})}>
+      aria-label={label}
+      onPress={() => games.dispatch({kind: 'finish', outcome})}
+      style={[{width: Math.min(room, 180), height: TOUCH}, common.centre]}>
       <View style={[common.centre, styles.pill]}>
         <FittedText
           style={[type.centred, styles.label, room > 140 && styles.large]}>
           {label}
         </FittedText>
       </View>
-    </TouchButton>
+    </Tappable>
   );
 };
 

@@ -1,0 +1,26 @@
+import {useMemo} from 'react';
+import type {Ref} from 'react';
+import {ScrollView} from 'react-native';
+import type {ScrollViewProps} from 'react-native';
+import {TouchContext, useSurface} from './context';
+
+interface ScrollAreaProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
+}
+
+/** Takes the presses on its controls as soon as it is dragged: iOS can be late to cancel them. */
+const ScrollArea = (props: ScrollAreaProps) => {
+  const own = useSurface();
+  const scope = useMemo(() => ({...own, scrolls: true}), [own]);
+  return (
+    <TouchContext value={scope}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={() => own.touches.scroll(own.surfaces[0])}
+        {...props}
+      />
+    </TouchContext>
+  );
+};
+
+export default ScrollArea;

@@ -1,0 +1,36 @@
+import {createContext, useContext, useLayoutEffect, useMemo} from 'react';
+import type {Surface} from './tapRuns';
+import type {Touches} from './touches';
+
+export interface TouchScope {
+  touches: Touches;
+  /** The layers around here, innermost first. */
+  surfaces: readonly Surface[];
+  /** Several players' fingers may be on the screen. */
+  crowded?: boolean;
+  scrolls?: boolean;
+}
+
+export const TouchContext = createContext<TouchScope | undefined>(undefined);
+
+export const useTouchScope = (): TouchScope => {
+  const scope = useContext(TouchContext);
+  if (!scope) {
+    throw new Error('A control was drawn outside <TouchRoot>');
+  }
+  return scope;
+};
+
+/** The scope with one more surface, which retires when it goes or its `look` changes. */
+export const useSurface = (look?: unknown): TouchScope => {
+  const outer = useTouchScope();
+  const scope = useMemo(
+    () => ({...outer, surfaces: [{}, ...outer.surfaces]}),
+    [outer],
+  );
+  useLayoutEffect(
+    () => () => scope.touches.retire(scope.surfaces[0]),
+    [scope, look],
+  );
+  return scope;
+};

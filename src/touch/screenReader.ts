@@ -1,0 +1,25 @@
+import {useEffect} from 'react';
+import {AccessibilityInfo} from 'react-native';
+import type {ViewProps} from 'react-native';
+
+const ACTIONS = [{name: 'activate'}];
+
+/** Makes a view a button. TalkBack's double tap sends an action, and VoiceOver's an event of its own. */
+export const asButton = (onActivate?: () => void): ViewProps => ({
+  accessible: true,
+  role: 'button',
+  accessibilityActions: ACTIONS,
+  onAccessibilityAction: onActivate,
+  onAccessibilityTap: onActivate,
+});
+
+export const announce = (text: string): void =>
+  AccessibilityInfo.announceForAccessibility(text);
+
+/** Speaks a text when it appears or changes. iOS has no live regions. */
+export const useAnnouncement = (text?: string): void =>
+  useEffect(() => {
+    if (text) {
+      announce(text);
+    }
+  }, [text]);
