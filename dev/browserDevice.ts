@@ -32,6 +32,8 @@ export const browserDevice: Device = {
   clearImageCache: async () => {},
   loadRulebook,
   loadCamera: async () => typedCamera(cameraAnswer),
+  // A page cannot tell.
+  isScreenReaderOn: async () => false,
   hapticTick: () => navigator.vibrate?.(8),
   setKeepAwake,
   randomBytes: count => crypto.getRandomValues(new Uint8Array(count)),

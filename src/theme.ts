@@ -5,7 +5,9 @@ export const colors = {
   ground: '#121212',
   surface: '#1E1E1E',
   raised: '#2A2A2A',
+  key: '#333333',
   border: '#333333',
+  outline: '#707070',
   text: '#F5F5F5',
   textMuted: '#BBBBBB',
   placeholder: '#9A9A9A',
@@ -16,6 +18,7 @@ export const colors = {
   /** On the accent, green, amber and red. */
   onBright: '#0A0A0A',
   accent: '#2196F3',
+  accentText: '#7CC0FA',
   accentWash: '#10283B',
   green: '#4CAF50',
   amber: '#FFC94D',
@@ -24,6 +27,7 @@ export const colors = {
   redWash: '#4A1A17',
   scrim: 'rgba(0, 0, 0, 0.72)',
   shade: 'rgba(0, 0, 0, 0.16)',
+  plate: 'rgba(0, 0, 0, 0.34)',
   inset: 'rgba(0, 0, 0, 0.5)',
   flash: 'rgba(255, 255, 255, 0.2)',
   faint: 'rgba(255, 255, 255, 0.65)',
@@ -84,14 +88,25 @@ export const type = StyleSheet.create({
     fontFamily: fonts.display,
     fontVariant: ['tabular-nums'],
   },
+  /** For controls where room is short. */
+  compact: {color: colors.text, fontSize: 16, fontFamily: fonts.display},
+  fine: {color: colors.textMuted, fontSize: 13, fontFamily: fonts.display},
+  /** Takes its size from the room that it has. */
+  fitted: {
+    color: colors.onPlayer,
+    fontFamily: fonts.display,
+    includeFontPadding: false,
+    userSelect: 'none',
+  },
   error: {color: colors.redText, fontSize: 14},
-  centred: {textAlign: 'center'},
+  centred: {textAlign: 'center', maxWidth: '100%'},
   italic: {fontStyle: 'italic'},
 });
 
 export const common = StyleSheet.create({
   fill: {flex: 1},
-  shrink: {flexShrink: 1},
+  grow: {flexGrow: 1},
+  shrink: {flexShrink: 1, minWidth: 0},
   row: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
   wrap: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
   stack: {gap: space.sm},

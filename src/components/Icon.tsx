@@ -1,5 +1,6 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
 import type {MaterialDesignIconsIconName} from '@react-native-vector-icons/material-design-icons/static';
+import type {StyleProp, TextStyle} from 'react-native';
 import {colors} from '../theme';
 import {useScale} from './scale';
 
@@ -9,13 +10,15 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: string;
+  style?: StyleProp<TextStyle>;
 }
 
-const Icon = ({name, size = 24, color = colors.text}: IconProps) => (
+const Icon = ({name, size = 24, color = colors.text, style}: IconProps) => (
   <MaterialDesignIcons
     name={name}
     size={size * useScale()}
     color={color}
+    style={style}
     aria-hidden
   />
 );

@@ -1,25 +1,21 @@
 import {useState} from 'react';
-import {
-  MAX_NAME_LENGTH,
-  cleanName,
-  defaultName,
-  nameLength,
-} from '../game/names';
+import {MAX_NAME_LENGTH, asName, nameLength} from '../game/names';
 import Field from './Field';
 import type {FieldProps} from './Field';
 
-interface NameFieldProps extends Omit<FieldProps, 'label'> {
-  seat: number;
+interface NameFieldProps extends FieldProps {
   initialName: string;
+  /** In characters. */
+  most?: number;
   onChangeName: (name: string) => void;
 }
 
-/** In UTF-16 units: room for twenty of the longest emoji. */
-const MAX_TYPED = 400;
+/** The longest emoji, in UTF-16 units. */
+const LONGEST_CHARACTER = 20;
 
 const NameField = ({
-  seat,
   initialName,
+  most = MAX_NAME_LENGTH,
   onChangeName,
   ...props
 }: NameFieldProps) => {
@@ -27,13 +23,13 @@ const NameField = ({
   const [refused, setRefused] = useState(false);
 
   const edit = (typed: string) => {
-    const excess = nameLength(typed) - MAX_NAME_LENGTH;
+    const excess = nameLength(typed) - most;
     setRefused(excess > 0);
     // One key too many is refused, so that it cannot push the name's end off.
-    if (excess === 1 && nameLength(text) === MAX_NAME_LENGTH) {
+    if (excess === 1 && nameLength(text) === most) {
       return;
     }
-    const name = excess > 0 ? cleanName(typed, seat) : typed;
+    const name = excess > 0 ? asName(typed, most) : typed;
     setText(name);
     onChangeName(name);
   };
@@ -41,18 +37,12 @@ const NameField = ({
   return (
     <Field
       {...props}
-      label={`Name of player ${seat + 1}`}
-      placeholder={defaultName(seat)}
       autoCapitalize="words"
-      maxLength={MAX_TYPED}
+      maxLength={most * LONGEST_CHARACTER}
       selectTextOnFocus
       value={text}
       onChangeText={edit}
-      error={
-        refused
-          ? `A name holds up to ${MAX_NAME_LENGTH} characters.`
-          : undefined
-      }
+      error={refused ? `A name holds up to ${most} characters.` : undefined}
     />
   );
 };

@@ -1,28 +1,30 @@
 import {memo} from 'react';
-import {StyleSheet, Text, View} from 'react-native';
-import {initialOf} from '../game/names';
+import {View} from 'react-native';
 import type {Player} from '../game/types';
-import {colors, common, fonts} from '../theme';
-import {fitText} from '../wording/textFit';
+import {common} from '../theme';
+import {shortLabels} from '../wording/names';
+import {fitWording} from '../wording/textFit';
+import FittedText from './FittedText';
 
 interface PlayerBadgeProps {
   player: Player;
   players: readonly Player[];
   size?: number;
-  /** One pip or two tells partner commanders apart. */
-  pips?: number;
 }
 
-/** A player's initial on their colour. */
-const PlayerBadge = ({
-  player,
-  players,
-  size = 32,
-  pips = 0,
-}: PlayerBadgeProps) => {
-  const initial = initialOf(player, players);
-  const fontSize = fitText(initial, size * 0.9, size * (pips ? 0.58 : 0.66));
-  const pip = {width: size * 0.26, height: Math.max(2, size * 0.11)};
+/** A list draws a badge on every row, all from the same players. */
+const knownLabels = new WeakMap<readonly Player[], string[]>();
+
+/** A player's short label on their colour. */
+const PlayerBadge = ({player, players, size = 32}: PlayerBadgeProps) => {
+  const labels =
+    knownLabels.get(players) ?? shortLabels(players.map(({name}) => name));
+  knownLabels.set(players, labels);
+  const {text, fontSize} = fitWording(
+    [labels[player.seat]],
+    size * 0.9,
+    size * 0.6,
+  );
   return (
     <View
       aria-hidden
@@ -34,26 +36,12 @@ const PlayerBadge = ({
           borderRadius: size / 4,
           backgroundColor: player.color,
         },
-        pips > 0 && {paddingBottom: size * 0.2},
       ]}>
-      <Text allowFontScaling={false} style={[styles.initial, {fontSize}]}>
-        {initial}
-      </Text>
-      {pips > 0 && (
-        <View style={[styles.pips, {bottom: size * 0.1, gap: size * 0.12}]}>
-          {Array.from({length: pips}, (_, index) => (
-            <View key={index} style={[styles.pip, pip]} />
-          ))}
-        </View>
-      )}
+      <FittedText numberOfLines={1} style={{fontSize}}>
+        {text}
+      </FittedText>
     </View>
   );
 };
-
-const styles = StyleSheet.create({
-  initial: {color: colors.onPlayer, fontFamily: fonts.display},
-  pips: {position: 'absolute', flexDirection: 'row'},
-  pip: {borderRadius: 2, backgroundColor: colors.onPlayer},
-});
 
 export default memo(PlayerBadge);

@@ -1,11 +1,9 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useStore} from 'zustand';
-import {useStores} from '../state/hooks';
 import {space} from '../theme';
 import Layer from '../touch/Layer';
-import Notice from './Notice';
+import UnsavedNotice from './UnsavedNotice';
 import {useAndroidKeyboard} from './useAndroidKeyboard';
 
 interface ScreenProps {
@@ -20,7 +18,6 @@ interface ScreenProps {
 const Screen = ({bare, dialog, children}: ScreenProps) => {
   const {top, bottom} = useSafeAreaInsets();
   const keyboard = useAndroidKeyboard();
-  const saved = useStore(useStores().storage, state => state.saved);
   return (
     <>
       <Layer
@@ -30,14 +27,7 @@ const Screen = ({bare, dialog, children}: ScreenProps) => {
           {paddingBottom: bottom + keyboard},
           bare && {paddingTop: top},
         ]}>
-        {!saved && (
-          <View style={styles.notice}>
-            <Notice
-              title="Not saved"
-              detail="The phone’s storage may be full. Tallyward keeps trying while it is open."
-            />
-          </View>
-        )}
+        <UnsavedNotice style={styles.notice} />
         {children}
       </Layer>
       {dialog || null}

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {TOUCH, colors, radius, space, type} from '../theme';
+import {TOUCH, colors, radius, type} from '../theme';
 import HoldArea from '../touch/HoldArea';
 import type {Steppable} from '../touch/hold';
 import {fitText} from '../wording/textFit';
@@ -16,7 +16,7 @@ interface StepperProps {
   testID: string;
 }
 
-const VALUE_WIDTH = 36;
+const VALUE_WIDTH = 27;
 
 const Stepper = ({
   label,
@@ -36,13 +36,10 @@ const Stepper = ({
       height={TOUCH * scale}
       kind="stepper"
       style={styles.button}>
-      <Icon name={name} />
+      <Icon name={name} size={20} color={colors.textMuted} />
     </HoldArea>
   );
-  const fontSize = Math.max(
-    12,
-    fitText(String(value), VALUE_WIDTH - space.xs, 24),
-  );
+  const fontSize = Math.max(12, fitText(String(value), VALUE_WIDTH, 24));
   return (
     <View style={styles.stepper}>
       {button('minus', -1)}
@@ -63,8 +60,13 @@ const Stepper = ({
 };
 
 const styles = StyleSheet.create({
-  stepper: {flexDirection: 'row', alignItems: 'center'},
-  button: {borderRadius: radius.control, backgroundColor: colors.raised},
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.control,
+    backgroundColor: colors.raised,
+  },
+  button: {borderRadius: radius.control},
 });
 
 export default Stepper;

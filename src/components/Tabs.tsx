@@ -6,6 +6,8 @@ import Tappable from './Tappable';
 interface TabsProps<T extends string> {
   labels: Record<T, string>;
   selected: T;
+  /** Takes only the width that it needs, to stand in a row with other things. */
+  compact?: boolean;
   onSelect: (tab: T) => void;
   /** Each tab's id is this, a hyphen and its key. */
   testID: string;
@@ -14,6 +16,7 @@ interface TabsProps<T extends string> {
 const Tabs = <T extends string>({
   labels,
   selected,
+  compact,
   onSelect,
   testID,
 }: TabsProps<T>) => (
@@ -28,9 +31,15 @@ const Tabs = <T extends string>({
         style={[
           common.centre,
           styles.tab,
+          compact ? styles.compact : common.grow,
           tab === selected && styles.selected,
         ]}>
-        <Label style={[type.strong, tab !== selected && styles.idle]}>
+        <Label
+          maxFontSizeMultiplier={compact ? 1.2 : undefined}
+          style={[
+            compact ? type.compact : type.strong,
+            tab !== selected && styles.idle,
+          ]}>
           {labels[tab]}
         </Label>
       </Tappable>
@@ -41,11 +50,11 @@ const Tabs = <T extends string>({
 const styles = StyleSheet.create({
   tabs: {flexDirection: 'row'},
   tab: {
-    flexGrow: 1,
     paddingHorizontal: space.lg,
     borderBottomWidth: 2,
     borderColor: colors.border,
   },
+  compact: {paddingHorizontal: space.sm},
   selected: {borderColor: colors.accent},
   idle: {color: colors.textMuted},
 });

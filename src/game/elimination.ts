@@ -1,10 +1,9 @@
-import {readTally, writeTally} from './table';
+import type {Gauge} from './moves';
 import type {
   EliminationReason,
-  Gauge,
   Outcome,
-  Player,
   Session,
+  Tallies,
   Tally,
 } from './types';
 
@@ -15,15 +14,22 @@ const WARN_FROM: Partial<Record<Gauge['type'], number>> = {
   poison: 7,
 };
 
-const thresholdCrossed = (tally: Tally): EliminationReason | undefined => {
+const worstDamage = (tally: Tally): number =>
+  Object.values(tally.commanderDamage).reduce<number>(
+    (worst, amount = 0) => Math.max(worst, amount),
+    0,
+  );
+
+export const eliminationReason = (
+  tally: Tally,
+): EliminationReason | undefined => {
+  if (tally.conceded) {
+    return 'conceded';
+  }
   if (tally.cantLose) {
     return undefined;
   }
-  if (
-    Object.values(tally.commanderDamage).some(
-      (amount = 0) => amount >= LETHAL_COMMANDER_DAMAGE,
-    )
-  ) {
+  if (worstDamage(tally) >= LETHAL_COMMANDER_DAMAGE) {
     return 'commander';
   }
   if (tally.poison >= LETHAL_POISON) {
@@ -32,32 +38,38 @@ const thresholdCrossed = (tally: Tally): EliminationReason | undefined => {
   return tally.life <= 0 ? 'life' : undefined;
 };
 
-export const eliminationReason = (
-  tally: Tally,
-): EliminationReason | undefined =>
-  tally.conceded ? 'conceded' : thresholdCrossed(tally);
-
-export const wouldBeLethal = (
-  tally: Tally,
-  gauge: Gauge,
-  by: number,
-): boolean =>
-  thresholdCrossed(writeTally(tally, gauge, readTally(tally, gauge) + by)) !==
-  undefined;
-
 export const isNearLethal = (type: Gauge['type'], value: number): boolean =>
   value >= (WARN_FROM[type] ?? Infinity);
 
-export const survivors = ({game, table}: Session): Player[] =>
-  game.players.filter(({id}) => !eliminationReason(table[id]));
+/** Still in, but near lethal by one commander or by poison. */
+export const isInDanger = (tally: Tally): boolean =>
+  (isNearLethal('commander', worstDamage(tally)) ||
+    isNearLethal('poison', tally.poison)) &&
+  !eliminationReason(tally);
 
-/** The result that the table shows, once it shows one. */
-export const offeredOutcome = (session: Session): Outcome | undefined => {
-  const left = survivors(session);
-  if (session.game.players.length < 2 || left.length > 1) {
+export const survivorIds = (tallies: Tallies): string[] =>
+  Object.keys(tallies).filter(id => !eliminationReason(tallies[id]));
+
+/** Who loses life when each opponent of a player does. Those who are out lose none. */
+export const victimsOf = (
+  tallies: Tallies,
+  playerId: string,
+  includeSelf = false,
+): string[] =>
+  Object.keys(tallies).filter(id =>
+    id === playerId ? includeSelf : !eliminationReason(tallies[id]),
+  );
+
+/** The result that the tallies show, once they show one. */
+export const offeredOutcome = ({
+  game,
+  tallies,
+}: Session): Outcome | undefined => {
+  const left = survivorIds(tallies);
+  if (game.players.length < 2 || left.length > 1) {
     return undefined;
   }
   return left.length === 1
-    ? {result: 'winner', winnerPlayerId: left[0].id}
+    ? {result: 'winner', winnerPlayerId: left[0]}
     : {result: 'draw'};
 };

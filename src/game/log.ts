@@ -1,4 +1,4 @@
-import type {EventBody, GameEvent, Log} from './types';
+import type {GameEvent, Log} from './types';
 
 const PAGE_SIZE = 64;
 
@@ -13,7 +13,6 @@ export function* newestFirst(log: Log): Generator<GameEvent, undefined> {
 export const newestEvent = (log: Log): GameEvent | undefined =>
   newestFirst(log).next().value;
 
-/** Ids count up along the log. */
 export const nextEventId = (log: Log): string =>
   String(Number(newestEvent(log)?.id ?? 0) + 1);
 
@@ -41,16 +40,3 @@ export const replaceEvent = (log: Log, event: GameEvent): Log =>
   splice(log, event.id, [event]);
 
 export const removeEvent = (log: Log, id: string): Log => splice(log, id, []);
-
-/** Everyone an event names: its subject, a commander's owner, those drained. */
-export const playersIn = (event: EventBody): string[] => {
-  switch (event.type) {
-    case 'commander':
-      return [event.playerId, event.sourcePlayerId];
-    case 'eachOpponent':
-    case 'drain':
-      return [event.playerId, ...event.lives.map(life => life.playerId)];
-    default:
-      return event.playerId ? [event.playerId] : [];
-  }
-};

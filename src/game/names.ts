@@ -1,43 +1,41 @@
 import {splitGraphemes} from 'unicode-segmenter/grapheme';
-import type {Player} from './types';
 
 export const MAX_NAME_LENGTH = 20;
+/** Room for the longest name of a legal commander. */
+export const MAX_COMMANDER_NAME_LENGTH = 50;
 
-const characters = (text: string): string[] => [...splitGraphemes(text)];
-const tidy = (text: string): string =>
-  text.normalize().replace(/\s+/g, ' ').trim();
+/** Controls, marks that set the direction of text, and characters that only take up room. */
+const UNSEEN =
+  /(?!\s)\p{Cc}|[\u00AD\u061C\u115F\u1160\u180E\u200B\u200E\u200F\u202A-\u202E\u2060-\u206F\u2800\u3164\uFFA0]/gu;
+/** Real scripts stack no more marks than this on a letter; the accents of Latin stack upward without end. */
+const EXCESS_MARKS = /(\p{M}{4})\p{M}+/gu;
+const EXCESS_ACCENTS = /([\u0300-\u036F]{2})[\u0300-\u036F]+/g;
+/** In code points: the longest emoji. */
+const LONGEST_CHARACTER = 10;
+const VISIBLE = /[^\s\p{M}\p{Cf}]/u;
+
+export const characters = (text: string): string[] => [...splitGraphemes(text)];
+
+const tidy = (typed: string): string[] => {
+  const text = typed
+    .normalize()
+    .replace(UNSEEN, '')
+    .replace(EXCESS_MARKS, '$1')
+    .replace(EXCESS_ACCENTS, '$1')
+    .replace(/\s+/g, ' ')
+    .trim();
+  return VISIBLE.test(text)
+    ? characters(text).map(one => [...one].slice(0, LONGEST_CHARACTER).join(''))
+    : [];
+};
 
 export const defaultName = (seat: number): string => `Player ${seat + 1}`;
 
-export const nameLength = (typed: string): number =>
-  characters(tidy(typed)).length;
+export const nameLength = (typed: string): number => tidy(typed).length;
+
+/** What was typed, as a name of up to `most` characters; '' if none of it can be seen. */
+export const asName = (typed: string, most: number): string =>
+  tidy(typed).slice(0, most).join('').trim();
 
 export const cleanName = (typed: string, seat: number): string =>
-  characters(tidy(typed)).slice(0, MAX_NAME_LENGTH).join('').trim() ||
-  defaultName(seat);
-
-const leading = (name: string, count: number): string => {
-  const [first = '', ...rest] = characters(name.replace(/ /g, '')).slice(
-    0,
-    count,
-  );
-  return first.toUpperCase() + rest.join('').toLowerCase();
-};
-
-/** The shortest mark that tells a player from the others: "A", then "Al", then "A3". */
-export const initialOf = (
-  player: Player,
-  players: readonly Player[],
-): string => {
-  const unique = (count: number): string | undefined => {
-    const mark = leading(player.name, count);
-    const shared = players.some(
-      other => other.id !== player.id && leading(other.name, count) === mark,
-    );
-    // A trailing digit always means a seat.
-    return shared || /.\d$/.test(mark) ? undefined : mark;
-  };
-  return (
-    unique(1) ?? unique(2) ?? `${leading(player.name, 1)}${player.seat + 1}`
-  );
-};
+  asName(typed, MAX_NAME_LENGTH) || defaultName(seat);

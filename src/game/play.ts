@@ -1,29 +1,18 @@
-import {record, setFlag, setGauge, spreadLoss} from './changes';
+import {correct} from './corrections';
+import {enter} from './enter';
+import type {Gauge, Move} from './moves';
 import {editProfile} from './players';
 import {step, takeBack} from './steps';
-import {readGauge} from './table';
-import type {
-  Flag,
-  Game,
-  Gauge,
-  Moment,
-  Outcome,
-  Profile,
-  Roll,
-  Session,
-  Spread,
-} from './types';
+import type {Game, Moment, Outcome, Profile, Session} from './types';
 import {redo, undo} from './undo';
 
-export type Move =
-  | {kind: 'step' | 'takeBack' | 'add'; gauge: Gauge; by: number}
-  | {kind: 'set'; gauge: Gauge; to: number}
-  | {kind: Spread; playerId: string; amount: number}
-  | {kind: Flag; playerId: string; on: boolean}
-  | {kind: 'roll'; roll: Roll}
-  | {kind: 'profile'; playerId: string; changes: Partial<Profile>}
-  | {kind: 'finish'; outcome: Outcome}
-  | {kind: 'reset' | 'undo' | 'redo' | 'reopen'};
+/** Anything a player can do. A move becomes an event of its own; the rest do not. */
+export type Action =
+  | Move
+  | {type: 'step' | 'takeBack'; gauge: Gauge; by: number}
+  | {type: 'profile'; playerId: string; changes: Partial<Profile>}
+  | {type: 'finish'; outcome: Outcome}
+  | {type: 'undo' | 'redo' | 'reopen'};
 
 const withStatus = (session: Session, status: Partial<Game>): Session => ({
   ...session,
@@ -31,10 +20,14 @@ const withStatus = (session: Session, status: Partial<Game>): Session => ({
   windows: {},
 });
 
-/** The one way a game changes. A move that changes nothing returns the same session. */
-export const play = (session: Session, move: Move, now: Moment): Session => {
+/** The one way a game changes. An action that changes nothing returns the same session. */
+export const play = (
+  session: Session,
+  action: Action,
+  now: Moment,
+): Session => {
   if (session.game.status === 'finished') {
-    return move.kind === 'reopen'
+    return action.type === 'reopen'
       ? withStatus(session, {
           status: 'active',
           endedAt: undefined,
@@ -43,43 +36,28 @@ export const play = (session: Session, move: Move, now: Moment): Session => {
         })
       : session;
   }
-  switch (move.kind) {
+  switch (action.type) {
     case 'step':
-      return step(session, move.gauge, move.by, now);
+      return step(session, action.gauge, action.by, now);
     case 'takeBack':
-      return takeBack(session, move.gauge, move.by, now);
-    case 'add':
-      return setGauge(
-        session,
-        move.gauge,
-        readGauge(session.table, move.gauge) + move.by,
-        now,
-      );
-    case 'set':
-      return setGauge(session, move.gauge, move.to, now);
-    case 'eachOpponent':
-    case 'drain':
-      return spreadLoss(session, move.playerId, move.kind, move.amount, now);
-    case 'conceded':
-    case 'cantLose':
-      return setFlag(session, move.playerId, move.kind, move.on, now);
-    case 'roll':
-      return record(session, {type: 'dice', ...move.roll}, now);
-    case 'reset':
-      return record(session, {type: 'reset'}, now);
+      return takeBack(session, action.gauge, action.by, now);
+    case 'correction':
+      return correct(session, action, now);
     case 'undo':
       return undo(session);
     case 'redo':
       return redo(session);
     case 'profile':
-      return editProfile(session, move.playerId, move.changes);
+      return editProfile(session, action.playerId, action.changes);
     case 'finish':
       return withStatus(session, {
-        ...move.outcome,
+        ...action.outcome,
         status: 'finished',
         endedAt: now.wall,
       });
     case 'reopen':
       return session;
+    default:
+      return enter(session, action, now);
   }
 };

@@ -1,5 +1,5 @@
 import {secondCommanderHasHit} from './commanders';
-import {cleanName} from './names';
+import {MAX_COMMANDER_NAME_LENGTH, asName, cleanName} from './names';
 import type {Player, Profile, Session} from './types';
 
 export const seatPlayer = (profile: Profile, seat: number): Player => ({
@@ -7,6 +7,10 @@ export const seatPlayer = (profile: Profile, seat: number): Player => ({
   id: `p${seat + 1}`,
   seat,
   name: cleanName(profile.name, seat),
+  commanders: profile.commanders && [
+    asName(profile.commanders[0], MAX_COMMANDER_NAME_LENGTH),
+    asName(profile.commanders[1], MAX_COMMANDER_NAME_LENGTH),
+  ],
 });
 
 export const findPlayer = (players: readonly Player[], id: string): Player => {
@@ -22,7 +26,10 @@ export const editProfile = (
   playerId: string,
   changes: Partial<Profile>,
 ): Session => {
-  if (changes.partner === false && secondCommanderHasHit(session, playerId)) {
+  if (
+    changes.partner === false &&
+    secondCommanderHasHit(session.tallies, playerId)
+  ) {
     return session;
   }
   const players = session.game.players.map(player =>
@@ -32,3 +39,15 @@ export const editProfile = (
   );
   return {...session, game: {...session.game, players}};
 };
+
+/** The first commander, unless it has a name and a partner that has none. */
+export const nextUnnamedCommander = ({partner, commanders}: Profile): number =>
+  partner && commanders?.[0] && !commanders[1] ? 1 : 0;
+
+export const withCommanderName = (
+  {commanders: [first, second] = ['', '']}: Profile,
+  index: number,
+  name: string,
+): Pick<Profile, 'commanders'> => ({
+  commanders: index ? [first, name] : [name, second],
+});

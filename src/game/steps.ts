@@ -1,35 +1,35 @@
-import {allowedValue, setGauge} from './changes';
-import {newestEvent, removeEvent} from './log';
-import {gaugeKey, readGauge} from './table';
-import type {Gauge, MergeWindow, Moment, Session} from './types';
+import {keywordsOf} from './commanders';
+import {effectsOf, shiftOf} from './effects';
+import {enter} from './enter';
+import {lifeOf} from './gauges';
+import {removeEvent} from './log';
+import {isSameMove} from './moves';
+import type {Gauge} from './moves';
+import {replayFrom} from './replay';
+import type {MergeWindow, Moment, Session} from './types';
 
 export const MERGE_WINDOW_MS = 1500;
 
-const openWindow = (
-  session: Session,
+const stepMove = (
+  {tallies}: Session,
   gauge: Gauge,
-  now: Moment,
-): MergeWindow | undefined => {
-  const merge = session.windows[gauge.playerId];
-  return merge?.gaugeKey === gaugeKey(gauge) &&
-    now.monotonic - merge.touchedAt <= MERGE_WINDOW_MS
-    ? merge
-    : undefined;
+  amount: number,
+): MergeWindow['move'] => {
+  if (gauge.type !== 'commander') {
+    return {...gauge, mode: 'add', amount};
+  }
+  const {lifelink, infect} = keywordsOf(tallies, gauge);
+  return {...gauge, amount, lifelink, infect, stepped: true};
 };
 
-/** The session as it would be had the window's steps never been made. */
-const withoutSteps = (
-  session: Session,
-  gauge: Gauge,
-  {eventId, start}: MergeWindow,
-): Session => {
-  if (!eventId) {
-    return session;
-  }
-  const game = {...session.game, log: removeEvent(session.game.log, eventId)};
-  const table = {...session.table, [gauge.playerId]: start};
-  return {...session, game, table};
-};
+/** The session as it would be had a window's steps never been made. */
+const withoutSteps = (session: Session, eventId?: string): Session =>
+  eventId
+    ? {
+        ...replayFrom(session, removeEvent(session.game.log, eventId), eventId),
+        windows: session.windows,
+      }
+    : session;
 
 /** A tap or a tick of a hold. Its merged event moves to the end of the log, where Undo looks first. */
 export const step = (
@@ -37,41 +37,54 @@ export const step = (
   gauge: Gauge,
   by: number,
   now: Moment,
+  mergeWithinMs = MERGE_WINDOW_MS,
 ): Session => {
-  const current = readGauge(session.table, gauge);
-  if (allowedValue(session, gauge, current + by) === current) {
+  const single = stepMove(session, gauge, by);
+  const shift = shiftOf(effectsOf(session.tallies, single), gauge);
+  if (shift === 0) {
     return session;
   }
-  const open = openWindow(session, gauge, now);
-  const base = open ? withoutSteps(session, gauge, open) : session;
-  const next = setGauge(base, gauge, current + by, now);
+  const last = session.windows[gauge.playerId];
+  const open =
+    last &&
+    now.monotonic - last.touchedAt <= mergeWithinMs &&
+    isSameMove({...last.move, amount: by}, single)
+      ? last
+      : undefined;
+  const move = {...single, amount: (open?.move.amount ?? 0) + shift};
+  const base = withoutSteps(session, open?.eventId);
+  const next = enter(base, move, now);
+  if (next === session) {
+    return session;
+  }
   const merge: MergeWindow = {
-    gaugeKey: gaugeKey(gauge),
-    start: base.table[gauge.playerId],
-    eventId: next === base ? undefined : newestEvent(next.game.log)?.id,
+    move,
+    eventId: next === base ? undefined : next.latest?.event.id,
     touchedAt: now.monotonic,
   };
   return {...next, windows: {...next.windows, [gauge.playerId]: merge}};
 };
 
-/** Reverses a step, unless something such as Undo has dealt with it since. */
+/** Reverses the steps of a press that was not meant, however long it lasted. */
 export const takeBack = (
   session: Session,
   gauge: Gauge,
   by: number,
   now: Moment,
-): Session =>
-  openWindow(session, gauge, now) ? step(session, gauge, -by, now) : session;
+): Session => step(session, gauge, -by, now, Infinity);
 
-/** How far a move took a life total, counting the steps it merged with. */
+/** How far an action took a life total, counting the steps it merged with. */
 export const lifeSwing = (
   was: Session,
   now: Session,
   playerId: string,
 ): number | undefined => {
-  const before = was.table[playerId];
-  const {life} = now.table[playerId];
-  return life === before.life
-    ? undefined
-    : life - (now.windows[playerId]?.start ?? before).life;
+  const shift = now.tallies[playerId].life - was.tallies[playerId].life;
+  const merge = now.windows[playerId];
+  if (shift === 0 || !merge) {
+    return shift || undefined;
+  }
+  return merge.eventId && now.latest
+    ? shiftOf(now.latest.effects, lifeOf(playerId))
+    : 0;
 };

@@ -1,54 +1,80 @@
+import {isCorrectable, isResetInEffect, replacedBy} from './corrections';
 import {eliminationReason} from './elimination';
-import {playersIn} from './log';
-import {applyEvent, startingTable} from './table';
-import type {EliminationReason, Game, GameEvent} from './types';
+import {playersIn} from './moves';
+import {backFrom} from './replay';
+import type {Entry, Session} from './types';
 
-interface Elimination {
-  type: 'eliminated';
-  id: string;
-  at: number;
-  playerId: string;
-  reason: EliminationReason;
-  undone: false;
-}
-
-export type TimelineEntry = GameEvent | Elimination;
-
-/** The log, newest first, with each elimination beside its cause. */
-export const timeline = (game: Game): TimelineEntry[] => {
-  const entries: TimelineEntry[] = [];
-  let table = startingTable(game);
-  for (const event of game.log.flat()) {
-    entries.push(event);
-    const before = table;
-    table = event.undone ? table : applyEvent(game, table, event);
-    for (const {id} of game.players) {
-      const tally = table[id];
-      const reason = tally !== before[id] && eliminationReason(tally);
-      if (reason && !eliminationReason(before[id])) {
-        entries.push({
-          type: 'eliminated',
-          id: `${event.id}/${id}`,
-          at: event.at,
-          playerId: id,
-          reason,
-          undone: false,
-        });
-      }
+/** A row of History. */
+export type TimelineRow = {key: string; entry: Entry} & (
+  | {
+      type: 'event';
+      /** The event to correct from this row, if there is one. */
+      correctId?: string;
     }
+  /** The entry put this player out, changed the reason, or brought them back in. */
+  | {type: 'eliminated'; playerId: string}
+);
+
+const correctIdOf = (entry: Entry): string | undefined => {
+  if (entry.move.type === 'correction' && entry.inEffect) {
+    return entry.move.eventId;
   }
-  return entries.reverse();
+  return isCorrectable(entry) ? entry.event.id : undefined;
 };
 
-/** Whether an entry is part of one player's own story. Damage belongs to whoever took it. */
-export const concerns = (entry: TimelineEntry, playerId: string): boolean => {
-  switch (entry.type) {
-    case 'reset':
-      return true;
-    case 'eachOpponent':
-    case 'drain':
-      return playersIn(entry).includes(playerId);
-    default:
-      return entry.playerId === playerId;
+function* rowsOf({game, latest}: Session): Generator<TimelineRow, undefined> {
+  let open = game.status === 'active';
+  for (const entry of backFrom(latest)) {
+    const {event, move, before, after} = entry;
+    for (const {id} of move.type === 'reset' ? [] : game.players) {
+      if (
+        before[id] !== after[id] &&
+        eliminationReason(before[id]) !== eliminationReason(after[id])
+      ) {
+        yield {
+          type: 'eliminated',
+          key: `${event.id}/${id}`,
+          entry,
+          playerId: id,
+        };
+      }
+    }
+    open &&= !isResetInEffect(entry);
+    if (move.type !== 'keywords') {
+      const correctId = open ? correctIdOf(entry) : undefined;
+      yield {type: 'event', key: event.id, entry, correctId};
+    }
   }
+}
+
+/** Whether a row is part of one player's own story. Damage belongs to whoever took it. */
+const concerns = (row: TimelineRow, playerId: string): boolean => {
+  if (row.type === 'eliminated') {
+    return row.playerId === playerId;
+  }
+  const {move, effects} = row.entry;
+  if (move.type === 'correction') {
+    return [move.change, replacedBy(row.entry, move)].some(
+      change => change && playersIn(change).includes(playerId),
+    );
+  }
+  return (
+    move.type === 'reset' ||
+    ('playerId' in move && move.playerId === playerId) ||
+    effects.some(({gauge}) => gauge.playerId === playerId)
+  );
+};
+
+/** The newest rows, up to a limit, with each elimination beside its cause. */
+export const timeline = (
+  session: Session,
+  {playerId, limit = Infinity}: {playerId?: string; limit?: number} = {},
+): TimelineRow[] => {
+  const rows: TimelineRow[] = [];
+  for (const row of rowsOf(session)) {
+    if ((!playerId || concerns(row, playerId)) && rows.push(row) >= limit) {
+      break;
+    }
+  }
+  return rows;
 };

@@ -1,14 +1,17 @@
+import type {
+  Adjustment,
+  Counter,
+  Effect,
+  Flag,
+  Hit,
+  Keywords,
+  Move,
+} from './moves';
+
 export const FORMATS = ['commander', 'standard', 'modern', 'custom'] as const;
-export const COUNTERS = ['poison', 'experience', 'storm'] as const;
-export const FLAGS = ['conceded', 'cantLose'] as const;
-export const SPREADS = ['eachOpponent', 'drain'] as const;
 export const RESULTS = ['winner', 'draw', 'none'] as const;
-export const COMMANDER_INDEXES = [0, 1] as const;
 
 export type Format = (typeof FORMATS)[number];
-export type Counter = (typeof COUNTERS)[number];
-export type Flag = (typeof FLAGS)[number];
-export type Spread = (typeof SPREADS)[number];
 export type EliminationReason = 'conceded' | 'commander' | 'poison' | 'life';
 
 /** What a player chooses about themselves. None of it is an event. */
@@ -16,7 +19,10 @@ export interface Profile {
   name: string;
   color: string;
   partner: boolean;
+  /** The names of the first and second commander; '' for none. */
+  commanders?: [string, string];
   artCardId?: string;
+  artName?: string;
   artUrl?: string;
   artist?: string;
 }
@@ -26,43 +32,16 @@ export interface Player extends Profile {
   seat: number;
 }
 
-export interface Commander {
-  sourcePlayerId: string;
-  commanderIndex: (typeof COMMANDER_INDEXES)[number];
-}
-
-export interface DamageCell extends Commander {
-  type: 'commander';
-  playerId: string;
-}
-
-/** One number of one player that can go up and down. */
-export type Gauge = {type: 'life' | Counter; playerId: string} | DamageCell;
-
-export interface Shift {
-  before: number;
-  after: number;
-}
-
-export interface Roll {
-  playerId?: string;
-  diceSides: number;
-  diceResults: number[];
-}
-
-export type EventBody =
-  | (Gauge & Shift)
-  | {type: Spread; playerId: string; lives: (Shift & {playerId: string})[]}
-  | {type: Flag; playerId: string; on: boolean}
-  | ({type: 'dice'} & Roll)
-  | {type: 'reset'; playerId?: undefined};
-
-export type GameEvent = EventBody & {
+export interface GameEvent {
+  /** Ids count up along the log. */
   id: string;
   at: number;
+  move: Move;
   undone: boolean;
+  /** What it did until it was undone. */
+  undoneEffects?: Effect[];
   redoable?: boolean;
-};
+}
 
 /** Events in the order they were last touched, in pages that are shared until they change. */
 export type Log = readonly (readonly GameEvent[])[];
@@ -94,28 +73,55 @@ export interface Game extends GameSummary {
 /** Keyed by `commanderKey`. */
 type ByCommander<T> = Readonly<Partial<Record<string, T>>>;
 
+/** The hits that make up a cell, newest on top. */
+export interface HitStack {
+  hit: Hit;
+  /** Those not taken back. */
+  points: number;
+  under?: HitStack;
+}
+
+/** One player's values. */
 export interface Tally
   extends Record<'life' | Counter, number>, Record<Flag, boolean> {
   commanderDamage: ByCommander<number>;
-  lastHits: ByCommander<{amount: number; order: number}>;
+  hitsTaken: ByCommander<HitStack>;
+  /** Of the player's own commanders. */
+  keywords: ByCommander<Keywords>;
+  /** The amount last entered for each of the player's own commanders. */
+  lastHits: ByCommander<number>;
 }
 
-/** Each player's values by their id, computed from the log. */
-export type Table = Readonly<Record<string, Tally>>;
+/** By player id. */
+export type Tallies = Readonly<Record<string, Tally>>;
+
+/** An event as it worked out. Entries chain back to the game's first. */
+export interface Entry {
+  event: GameEvent;
+  /** The event's move, as last corrected. */
+  move: Move;
+  /** Neither undone nor removed. */
+  inEffect: boolean;
+  effects: Effect[];
+  before: Tallies;
+  after: Tallies;
+  previous?: Entry;
+}
 
 /** A run of steps on one gauge, which share one event. */
 export interface MergeWindow {
-  gaugeKey: string;
-  /** The player's values before the first step. */
-  start: Tally;
+  move: Adjustment | Hit;
   /** Missing while the steps net to zero. */
   eventId?: string;
   touchedAt: number;
 }
 
+/** A game and all that is computed from it. */
 export interface Session {
   game: Game;
-  table: Table;
+  tallies: Tallies;
+  latest?: Entry;
+  /** By player id. */
   windows: Readonly<Partial<Record<string, MergeWindow>>>;
 }
 

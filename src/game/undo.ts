@@ -1,81 +1,60 @@
-import {newestFirst, playersIn, replaceEvent} from './log';
-import {openSession} from './table';
-import type {GameEvent, Log, Session} from './types';
+import {replaceEvent} from './log';
+import {isAside} from './moves';
+import {reachOf, replayFrom} from './replay';
+import type {Entry, Session} from './types';
 
-const isInEffect = (event: GameEvent): boolean =>
-  !event.undone && event.type !== 'dice';
+const isUndoable = ({event}: Entry): boolean =>
+  !event.undone && !isAside(event.move);
 
-export const nextUndo = (log: Log): GameEvent | undefined => {
-  for (const event of newestFirst(log)) {
-    if (isInEffect(event)) {
-      return event;
-    }
+export const nextUndo = ({latest}: Session): Entry | undefined => {
+  let entry = latest;
+  while (entry && !isUndoable(entry)) {
+    entry = entry.previous;
   }
-  return undefined;
+  return entry;
 };
 
-/** The undone events that follow the last one in effect, newest first. */
-const redoQueue = (log: Log): GameEvent[] => {
-  const queue: GameEvent[] = [];
-  for (const event of newestFirst(log)) {
-    if (isInEffect(event)) {
-      break;
-    }
-    if (event.redoable) {
-      queue.push(event);
+/** The redoable entries from this one back to the nearest undoable one. */
+const redoQueue = (newest?: Entry): Entry[] => {
+  const queue: Entry[] = [];
+  for (
+    let entry = newest;
+    entry && !isUndoable(entry);
+    entry = entry.previous
+  ) {
+    if (entry.event.redoable) {
+      queue.push(entry);
     }
   }
   return queue;
 };
 
-export const nextRedo = (log: Log): GameEvent | undefined =>
-  redoQueue(log).pop();
-
-/** Players whom the event does not name keep the very same tally, so their panels need no redraw. */
-const replayed = (
-  {game, table}: Session,
-  log: Log,
-  event: GameEvent,
-): Session => {
-  const session = openSession({...game, log});
-  const untouched = Object.entries(table).filter(
-    ([id]) => event.type !== 'reset' && !playersIn(event).includes(id),
-  );
-  return {
-    ...session,
-    table: {...session.table, ...Object.fromEntries(untouched)},
-  };
-};
+export const nextRedo = ({latest}: Session): Entry | undefined =>
+  redoQueue(latest).pop();
 
 export const undo = (session: Session): Session => {
-  const target = nextUndo(session.game.log);
+  const target = nextUndo(session);
   if (!target) {
     return session;
   }
-  const marked = replaceEvent(session.game.log, {
-    ...target,
-    undone: true,
-    redoable: true,
-  });
-  // What was already undone when the target was made can never come back.
-  const log = redoQueue(marked)
-    .filter(event => Number(event.id) < Number(target.id))
-    .reduce(
-      (next, event) => replaceEvent(next, {...event, redoable: undefined}),
-      marked,
-    );
-  return replayed(session, log, target);
+  const {event, effects, previous} = target;
+  const log = [
+    {...event, undone: true, undoneEffects: effects, redoable: true},
+    // What was already undone when the target was made can never come back.
+    ...redoQueue(previous).map(stale => ({
+      ...stale.event,
+      redoable: undefined,
+    })),
+  ].reduce(replaceEvent, session.game.log);
+  return replayFrom(session, log, reachOf(event));
 };
 
 export const redo = (session: Session): Session => {
-  const target = nextRedo(session.game.log);
-  if (!target) {
+  const event = nextRedo(session)?.event;
+  if (!event) {
     return session;
   }
-  const log = replaceEvent(session.game.log, {
-    ...target,
-    undone: false,
-    redoable: undefined,
-  });
-  return replayed(session, log, target);
+  const {id, at, move} = event;
+  const log = replaceEvent(session.game.log, {id, at, move, undone: false});
+  return replayFrom(session, log, reachOf(event));
 };

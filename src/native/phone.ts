@@ -1,3 +1,4 @@
+import {AccessibilityInfo} from 'react-native';
 import type {Device} from '../types/device';
 import CachedImage, {clearImageCache, readCachedImage} from './CachedImage';
 import {isOnline, onReconnect} from './connectivity';
@@ -19,6 +20,7 @@ export const phone: Device = {
   clearImageCache,
   loadRulebook,
   loadCamera: async () => (await import('./camera')).camera,
+  isScreenReaderOn: () => AccessibilityInfo.isScreenReaderEnabled(),
   hapticTick,
   setKeepAwake,
   randomBytes,

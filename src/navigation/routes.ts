@@ -1,9 +1,10 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {Setup} from '../game/types';
 import type {CardRef} from '../state/cards';
 
 export type Routes = {
   Home: undefined;
-  Setup: undefined;
+  Setup: Pick<Setup, 'format' | 'startingLife'> | undefined;
   Table: undefined;
   History: undefined;
   PastGame: {gameKey: string};

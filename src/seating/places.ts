@@ -15,11 +15,13 @@ export interface Seating {
 }
 
 const STRIP = 44;
-const GUTTER = 4;
+export const GUTTER = 4;
 /** Two halves of 65. */
 const LEAST_END_DEPTH = 130;
 /** Three buttons with a message on each side. */
-const LEAST_STRIP_LENGTH = 308;
+const USUAL_STRIP_LENGTH = 308;
+/** Three buttons, and the offer to declare a winner. */
+const LEAST_STRIP_LENGTH = 220;
 
 const isSideways = (turn: Turn): boolean => turn % 180 !== 0;
 
@@ -56,7 +58,8 @@ const faceToFace = (layout: Layout, area: Box): Seating => {
   };
 };
 
-const withSides = ({bottom, left, top, right}: Layout, area: Box): Seating => {
+const withSides = (layout: Layout, area: Box): Seating => {
+  const {bottom, left, top, right} = layout;
   const ends = bottom + top;
   const fairShare = area.height / Math.min(ends + left + right, 4.5);
   const depth = Math.round(
@@ -64,7 +67,7 @@ const withSides = ({bottom, left, top, right}: Layout, area: Box): Seating => {
       LEAST_END_DEPTH,
       Math.min(
         fairShare,
-        (area.height - LEAST_STRIP_LENGTH) / Math.max(ends, 1),
+        (area.height - USUAL_STRIP_LENGTH) / Math.max(ends, 1),
       ),
     ),
   );
@@ -74,6 +77,13 @@ const withSides = ({bottom, left, top, right}: Layout, area: Box): Seating => {
     width: (area.width - STRIP) / 2,
     height: area.height - ends * (depth + GUTTER),
   };
+  if (ends > 0 && column.height < LEAST_STRIP_LENGTH) {
+    // A window this short, as in split screen, has no room at its ends.
+    return withSides(
+      {...layout, bottom: 0, left: bottom + left, top: 0, right: top + right},
+      area,
+    );
+  }
   const stripLeft = area.left + column.width;
   return {
     seats: [

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {playersIn} from '../game/log';
+import {playersIn} from '../game/moves';
 import type {Game, GameSummary} from '../game/types';
 import {HeaderSchema, PageSchema} from './gameSchemas';
 import {decodeRecord} from './storage/records';
@@ -36,7 +36,7 @@ const sameHeader = (game: Game, previous: Game): boolean =>
 const namesOnlyItsPlayers = ({players, log}: Game): boolean => {
   const ids = new Set(players.map(({id}) => id));
   return log.every(page =>
-    page.every(event => playersIn(event).every(id => ids.has(id))),
+    page.every(event => playersIn(event.move).every(id => ids.has(id))),
   );
 };
 

@@ -3,9 +3,9 @@ import {createStore} from 'zustand';
 import type {StoreApi} from 'zustand';
 import {offeredOutcome} from '../game/elimination';
 import {play} from '../game/play';
-import type {Move} from '../game/play';
+import type {Action} from '../game/play';
 import {createGame} from '../game/setup';
-import {openSession} from '../game/table';
+import {openSession} from '../game/replay';
 import type {Game, Session, Setup} from '../game/types';
 import {gameKey} from '../services/gameArchive';
 import type {GameArchive} from '../services/gameArchive';
@@ -21,8 +21,8 @@ export interface GameState {
 
 export interface GameStore extends StoreApi<GameState> {
   load(): Promise<void>;
-  /** Plays and saves a move. Says whether it changed anything. */
-  dispatch(move: Move): boolean;
+  /** Plays and saves an action. Says whether it changed anything. */
+  dispatch(action: Action): boolean;
   /** A game still being played is finished as it stands, or discarded. */
   start(setup: Setup, current?: 'finish' | 'discard'): void;
 }
@@ -44,10 +44,11 @@ export const createGameStore = (
 ): GameStore => {
   const store = createStore<GameState>(() => ({}));
 
-  const dispatch = (move: Move): boolean => {
+  const dispatch = (action: Action): boolean => {
     const {session: was} = store.getState();
     const session =
-      was && play(was, move, {wall: Date.now(), monotonic: performance.now()});
+      was &&
+      play(was, action, {wall: Date.now(), monotonic: performance.now()});
     if (!session || session === was) {
       return false;
     }
@@ -68,7 +69,7 @@ export const createGameStore = (
       if (session?.game.status === 'active') {
         // Finished first either way, so a removal that fails leaves a past game, not a second active one.
         dispatch({
-          kind: 'finish',
+          type: 'finish',
           outcome: offeredOutcome(session) ?? {result: 'none'},
         });
         if (current === 'discard') {

@@ -29,8 +29,7 @@ const FingerButton = ({onPress, disabled, ...props}: ButtonBaseProps) => {
   return (
     <FingerArea onFinger={onFinger} look={props['aria-checked']}>
       <PressedView
-        {...asButton(press)}
-        aria-disabled={disabled}
+        {...asButton(props['aria-label'], disabled ? undefined : press)}
         {...props}
         fingers={fingers}
         pressedStyle={common.pressed}

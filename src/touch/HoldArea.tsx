@@ -55,7 +55,7 @@ const HoldArea = ({
   return (
     <FingerArea onFinger={onFinger}>
       <PressedView
-        {...asButton(() => {
+        {...asButton(props['aria-label'], () => {
           step(1);
           announce(String(target.read()));
         })}

@@ -5,9 +5,14 @@ import type {ViewProps} from 'react-native';
 const ACTIONS = [{name: 'activate'}];
 
 /** Makes a view a button. TalkBack's double tap sends an action, and VoiceOver's an event of its own. */
-export const asButton = (onActivate?: () => void): ViewProps => ({
+export const asButton = (
+  label: string | undefined,
+  onActivate?: () => void,
+): ViewProps => ({
   accessible: true,
   role: 'button',
+  'aria-label': label,
+  'aria-disabled': onActivate ? undefined : true,
   accessibilityActions: ACTIONS,
   onAccessibilityAction: onActivate,
   onAccessibilityTap: onActivate,

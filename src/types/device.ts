@@ -39,6 +39,7 @@ export interface Device {
   clearImageCache(): Promise<void>;
   loadCamera(): Promise<Camera>;
   loadRulebook(): Promise<Rulebook>;
+  isScreenReaderOn(): Promise<boolean>;
   hapticTick(): void;
   setKeepAwake(on: boolean): void;
   randomBytes(count: number): Uint8Array;

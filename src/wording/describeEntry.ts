@@ -1,70 +1,159 @@
+import {replacedBy} from '../game/corrections';
 import {sumOf} from '../game/dice';
-import {findPlayer} from '../game/players';
-import type {TimelineEntry} from '../game/timeline';
-import type {Player, Shift} from '../game/types';
-import {COUNTER_LOOKS, REASON_NAMES, commanderName, signed} from './terms';
+import {eliminationReason} from '../game/elimination';
+import {isChange} from '../game/moves';
+import type {Change, Correction, Effect} from '../game/moves';
+import {exitOf} from '../game/standings';
+import type {TimelineRow} from '../game/timeline';
+import type {Entry, Player} from '../game/types';
+import {commanderName, nameOf} from './names';
+import {
+  COUNTER_LOOKS,
+  GAIN_NAMES,
+  exitCause,
+  hitOptionNames,
+  signed,
+} from './terms';
 
-export interface EntryDescription {
-  player?: Player;
+export interface Description {
+  playerId?: string;
   what: string;
   details: string[];
 }
 
-const change = ({before, after}: Shift): string => signed(after - before);
-const arrow = ({before, after}: Shift): string => `${before} → ${after}`;
+type Players = readonly Player[];
 
-const phrases = (
-  entry: TimelineEntry,
-  players: readonly Player[],
-): string[] => {
-  switch (entry.type) {
-    case 'life':
-      return [`Life ${change(entry)}`, arrow(entry)];
-    case 'commander': {
-      const {name, partner} = findPlayer(players, entry.sourcePlayerId);
-      const pips =
-        partner || entry.commanderIndex ? entry.commanderIndex + 1 : 0;
-      return [
-        `Commander damage ${change(entry)}`,
-        `${arrow(entry)} from ${commanderName(name, pips)}`,
-        `Life ${signed(entry.before - entry.after)}`,
-      ];
-    }
+const headline = (change: Change, players: Players): string => {
+  switch (change.type) {
+    case 'commander':
+      return `Commander damage ${signed(change.amount)}`;
     case 'eachOpponent':
-    case 'drain': {
-      const [{before, after}] = entry.lives;
-      return [
-        `${entry.type === 'drain' ? 'Drain' : 'Each opponent loses'} ${before - after}`,
-        ...entry.lives.map(
-          life => `${findPlayer(players, life.playerId).name}: ${arrow(life)}`,
-        ),
-      ];
-    }
+      return `${change.victimIds.includes(change.playerId) ? 'Everyone' : 'Each opponent'} loses ${change.amount}`;
+    case 'drain':
+      return `Drain ${change.amount}`;
+    case 'double':
+      return 'Life doubled';
+    case 'halve':
+      return 'Life halved';
+    case 'swap':
+      return `Life swapped with ${nameOf(players, change.otherPlayerId)}`;
     case 'conceded':
-      return [entry.on ? 'Conceded' : 'Rejoined'];
+      return change.on ? 'Conceded' : 'Rejoined';
     case 'cantLose':
-      return [`Can’t lose ${entry.on ? 'on' : 'off'}`];
-    case 'eliminated':
-      return [`Eliminated: ${REASON_NAMES[entry.reason]}`];
-    case 'reset':
-      return ['Game reset'];
-    case 'dice': {
-      const {diceSides, diceResults} = entry;
-      const what = `Dice ${diceResults.length}d${diceSides}: ${sumOf(diceResults)}`;
-      return diceResults.length > 1 ? [what, diceResults.join(' + ')] : [what];
+      return `Can’t lose ${change.on ? 'on' : 'off'}`;
+    default: {
+      const {type, mode, amount} = change;
+      const name = type === 'life' ? 'Life' : COUNTER_LOOKS[type].name;
+      return `${name} ${mode === 'set' ? `set to ${amount}` : signed(amount)}`;
     }
-    default:
-      return [
-        `${COUNTER_LOOKS[entry.type].name} ${change(entry)}`,
-        arrow(entry),
-      ];
   }
 };
 
-export const describeEntry = (
-  entry: TimelineEntry,
-  players: readonly Player[],
-): EntryDescription => {
-  const [what, ...details] = phrases(entry, players);
-  return {player: players.find(({id}) => id === entry.playerId), what, details};
+const optionsOf = (change: Change, players: Players): string[] => {
+  if (change.type === 'drain') {
+    return [`gaining ${GAIN_NAMES[change.gain]}`];
+  }
+  return change.type === 'commander' && change.amount > 0
+    ? hitOptionNames(change, players)
+    : [];
+};
+
+/** All that was entered, in one line. */
+export const summarise = (change: Change, players: Players): string => {
+  const from =
+    change.type === 'commander'
+      ? ` from ${commanderName(players, change)}`
+      : '';
+  return [
+    `${nameOf(players, change.playerId)}: ${headline(change, players)}${from}`,
+    ...optionsOf(change, players),
+  ].join(', ');
+};
+
+const effectLine = (
+  {gauge, before, after}: Effect,
+  change: Change,
+  players: Players,
+): string => {
+  const arrow = `${before} → ${after}`;
+  if (gauge.type === 'commander') {
+    return [
+      `${arrow} from ${commanderName(players, gauge)}`,
+      ...optionsOf(change, players),
+    ].join(', ');
+  }
+  if (change.type === 'commander' && gauge.playerId === change.playerId) {
+    return `${gauge.type === 'life' ? 'Life' : 'Poison'} ${arrow}`;
+  }
+  const isOfSeveral = ['commander', 'eachOpponent', 'drain', 'swap'].includes(
+    change.type,
+  );
+  return isOfSeveral ? `${nameOf(players, gauge.playerId)}: ${arrow}` : arrow;
+};
+
+const describeCorrection = (
+  entry: Entry,
+  correction: Correction,
+  players: Players,
+): Description => {
+  const was = replacedBy(entry, correction);
+  const now = correction.change;
+  const [wasText, nowText] = [was, now].map(change =>
+    change ? summarise(change, players) : '',
+  );
+  const playerId = (now ?? was)?.playerId;
+  if (!now || wasText === nowText) {
+    return {
+      playerId,
+      what: `Correction: ${now ? 'restored' : 'removed'}`,
+      details: [wasText],
+    };
+  }
+  return {
+    playerId,
+    what: 'Correction',
+    details: [`Was ${wasText}`, `Now ${nowText}`],
+  };
+};
+
+export const describeEntry = (entry: Entry, players: Players): Description => {
+  const {move, effects} = entry;
+  if (isChange(move)) {
+    return {
+      playerId: move.playerId,
+      what: headline(move, players),
+      details: effects.map(effect => effectLine(effect, move, players)),
+    };
+  }
+  if (move.type === 'correction') {
+    return describeCorrection(entry, move, players);
+  }
+  if (move.type === 'dice') {
+    const {playerId, diceSides, diceResults} = move;
+    return {
+      playerId,
+      what: `Dice ${diceResults.length}d${diceSides}: ${sumOf(diceResults)}`,
+      details: diceResults.length > 1 ? [diceResults.join(' + ')] : [],
+    };
+  }
+  return {what: 'Game reset', details: []};
+};
+
+export const describeRow = (
+  row: TimelineRow,
+  players: Players,
+): Description => {
+  if (row.type === 'event') {
+    return describeEntry(row.entry, players);
+  }
+  const {entry, playerId} = row;
+  const exit = exitOf(entry, playerId);
+  const state = eliminationReason(entry.before[playerId])
+    ? 'Still out'
+    : 'Eliminated';
+  return {
+    playerId,
+    what: exit ? `${state}: ${exitCause(exit, players)}` : 'Back in the game',
+    details: [],
+  };
 };

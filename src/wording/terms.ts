@@ -1,13 +1,16 @@
-import {findPlayer} from '../game/players';
+import {lifelinkGainer} from '../game/hits';
+import type {Counter, DamageCell, DrainGain, HitOptions} from '../game/moves';
+import type {Exit} from '../game/standings';
 import type {
-  Counter,
   EliminationReason,
   Format,
   GameSummary,
+  Player,
   Profile,
 } from '../game/types';
 import type {RecordProblem} from '../services/storage/records';
 import type {IconName} from '../components/Icon';
+import {commanderName, nameOf} from './names';
 
 export const FORMAT_NAMES: Record<Format, string> = {
   commander: 'Commander',
@@ -52,16 +55,37 @@ export const signed = (
   format: (size: number) => string = String,
 ): string => (value < 0 ? '−' : '+') + format(Math.abs(value));
 
-/** `pips` is 0 for a lone commander, and 1 or 2 for a partner. */
-export const commanderName = (ownerName: string, pips: number): string =>
-  `${ownerName}’s ${['', 'first ', 'second '][pips]}commander`;
+export const GAIN_NAMES: Record<DrainGain, string> = {
+  total: 'the total',
+  thatMuch: 'that much',
+};
+
+export const hitOptionNames = (
+  hit: DamageCell & HitOptions,
+  players: readonly Player[],
+): string[] => {
+  const gainerId = hit.controllerId && lifelinkGainer(hit);
+  return [
+    hit.lifelink &&
+      (gainerId ? `lifelink to ${nameOf(players, gainerId)}` : 'lifelink'),
+    hit.infect && 'infect',
+    hit.toxic && `toxic ${hit.toxic}`,
+    hit.noLifeLoss && 'no life loss',
+  ].flatMap(name => name || []);
+};
+
+export const exitCause = (
+  {reason, by}: Exit,
+  players: readonly Player[],
+): string =>
+  by ? `damage from ${commanderName(players, by)}` : REASON_NAMES[reason];
 
 export const outcomeText = (game: GameSummary): string => {
   if (game.status === 'active') {
     return 'Unfinished';
   }
   if (game.winnerPlayerId) {
-    return `${findPlayer(game.players, game.winnerPlayerId).name} wins`;
+    return `${nameOf(game.players, game.winnerPlayerId)} wins`;
   }
   return game.result === 'draw' ? 'Draw' : 'No result';
 };

@@ -19,3 +19,24 @@ const textWidth = (text: string): number =>
 /** The largest font size, up to `most`, at which a line fits a width. It needs no layout pass. */
 export const fitText = (text: string, width: number, most: number): number =>
   Math.min(most, width / textWidth(text));
+
+/** Nothing on the Table but an artist's credit is smaller. */
+export const LEAST_TEXT = 10;
+
+export interface Fitted {
+  text: string;
+  fontSize: number;
+}
+
+/** The first of these wordings that fits a width at a readable size, or else the last. */
+export const fitWording = (
+  wordings: string[],
+  width: number,
+  most: number,
+): Fitted => {
+  const readable = Math.min(most, LEAST_TEXT + 2);
+  const text =
+    wordings.find(wording => fitText(wording, width, most) >= readable) ??
+    wordings[wordings.length - 1];
+  return {text, fontSize: Math.max(LEAST_TEXT, fitText(text, width, most))};
+};

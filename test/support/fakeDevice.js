@@ -13,6 +13,7 @@ export const fakeDevice = (overrides = {}) => ({
   readCachedImage: jest.fn(),
   clearImageCache: jest.fn(),
   loadRulebook: jest.fn(async () => SAMPLE_RULEBOOK),
+  isScreenReaderOn: jest.fn(async () => false),
   hapticTick: jest.fn(),
   setKeepAwake: jest.fn(),
   randomBytes,

@@ -1,11 +1,12 @@
 import {PLAYER_COLORS} from '../../src/playerColors';
 import {findLayout} from '../../src/seating/layouts';
 import {play} from '../../src/game/play';
-import type {Move} from '../../src/game/play';
+import type {Action} from '../../src/game/play';
 import {createGame} from '../../src/game/setup';
-import {openSession} from '../../src/game/table';
-import {COMMANDER_INDEXES, COUNTERS} from '../../src/game/types';
-import type {Counter, Game, Gauge, Session, Setup} from '../../src/game/types';
+import {openSession} from '../../src/game/replay';
+import {COMMANDER_INDEXES, COUNTERS} from '../../src/game/moves';
+import type {Counter, Gauge, HitOptions} from '../../src/game/moves';
+import type {Game, Session, Setup} from '../../src/game/types';
 import {createGameArchive} from '../../src/services/gameArchive';
 import {createSaver} from '../../src/services/storage/saver';
 import {memoryStorage} from './memoryStorage';
@@ -32,6 +33,16 @@ export const cell = (
   commanderIndex,
 });
 
+/** An amount entered on a pad. */
+export const add = (
+  gauge: Gauge,
+  amount: number,
+  options?: HitOptions,
+): Action =>
+  gauge.type === 'commander'
+    ? {...gauge, ...options, amount}
+    : {...gauge, mode: 'add', amount};
+
 export const sampleSetup = (
   count = 4,
   changes: Partial<Setup> = {},
@@ -47,7 +58,7 @@ export const sampleSetup = (
   ...changes,
 });
 
-export const playAll = (setup: Setup, moves: Move[], serial = 0): Session => {
+export const playAll = (setup: Setup, moves: Action[], serial = 0): Session => {
   const start = EPOCH + serial * 3_600_000;
   return moves.reduce(
     (session, move, index) =>
@@ -63,16 +74,15 @@ export const playAll = (setup: Setup, moves: Move[], serial = 0): Session => {
 export const longGame = (
   events: number,
   serial = 0,
-  ...ending: Move[]
+  ...ending: Action[]
 ): Game => {
-  const moves = Array.from({length: events}, (_, index): Move => {
+  const moves = Array.from({length: events}, (_, index): Action => {
     const player = (index % 6) + 1;
     const round = Math.floor(index / 6);
-    return {
-      kind: 'add',
-      gauge: round % 2 ? cell(player, (player % 6) + 1) : life(player),
-      by: round % 4 < 2 ? 3 : -3,
-    };
+    return add(
+      round % 2 ? cell(player, (player % 6) + 1) : life(player),
+      round % 4 < 2 ? 3 : -3,
+    );
   });
   return playAll(sampleSetup(6), [...moves, ...ending], serial).game;
 };
@@ -95,22 +105,26 @@ export const crowdedGame = (count: number, layout: string): Game => {
     partner: true,
   }));
   const numbers = players.map((_, seat) => seat + 1);
-  const set = (gauge: Gauge, to: number): Move => ({kind: 'set', gauge, to});
   const moves = numbers.flatMap(target => [
     ...numbers.flatMap(owner =>
       COMMANDER_INDEXES.map(index =>
-        set(cell(target, owner, index), ((owner * 7 + index * 7) % 20) + 1),
+        add(cell(target, owner, index), ((owner * 7 + index * 7) % 20) + 1),
       ),
     ),
     ...COUNTERS.map(type =>
-      set(counter(target, type), type === 'poison' ? 9 : 12),
+      add(counter(target, type), type === 'poison' ? 9 : 12),
     ),
-    set(life(target), [12000, -12, 40, 128, -10003, 7][target - 1]),
+    {
+      type: 'life',
+      playerId: `p${target}`,
+      mode: 'set',
+      amount: [12000, -12, 40, 128, -10003, 7][target - 1],
+    } as const,
   ]);
   return playAll({...setup, players}, [
     ...moves,
-    {kind: 'cantLose', playerId: 'p1', on: true},
-    set(cell(count, 1), 21),
+    {type: 'cantLose', playerId: 'p1', on: true},
+    add(cell(count, 1), 13),
   ]).game;
 };
 

@@ -43,7 +43,7 @@ const CardScreen = ({navigation, route}: RouteProps<'Card'>) => {
 
   const pick = (playerId: string, {imageArtCrop, artist}: CardFace) => {
     games.dispatch({
-      kind: 'profile',
+      type: 'profile',
       playerId,
       changes: {artCardId: card.id, artUrl: imageArtCrop, artist},
     });

@@ -13,7 +13,7 @@ import Stepper from '../../components/Stepper';
 import type {Steppable} from '../../touch/hold';
 import {clamp} from '../../clamp';
 import {DIE_SIDES, MAX_DICE, rollDice, sumOf} from '../../game/dice';
-import type {Roll} from '../../game/types';
+import type {Roll} from '../../game/moves';
 import {activeGame} from '../../state/gameStore';
 import {useStores} from '../../state/hooks';
 import {common, type} from '../../theme';
@@ -53,7 +53,7 @@ const DiceScreen = () => {
       diceResults: rollDice(sides, count, device.randomBytes),
     };
     setLatest(({serial}) => ({serial: serial + 1, roll}));
-    games.dispatch({kind: 'roll', roll});
+    games.dispatch({type: 'dice', ...roll});
     tick();
     announce(`${roll.diceResults.join(', ')}. Sum ${sumOf(roll.diceResults)}`);
   };

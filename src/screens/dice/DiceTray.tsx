@@ -4,7 +4,7 @@ import type {CSSAnimationProperties} from 'react-native-reanimated';
 import Icon from '../../components/Icon';
 import {useMotion} from '../../components/motion';
 import {sumOf} from '../../game/dice';
-import type {Roll} from '../../game/types';
+import type {Roll} from '../../game/moves';
 import {colors, common, radius, space, type} from '../../theme';
 
 interface DiceTrayProps {

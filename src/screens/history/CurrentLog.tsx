@@ -1,17 +1,21 @@
 import {useStore} from 'zustand';
 import Button from '../../components/Button';
-import {describeEntry} from '../../wording/describeEntry';
 import EmptyState from '../../components/EmptyState';
 import Footer from '../../components/Footer';
 import {nextUndo} from '../../game/undo';
-import {activeGame} from '../../state/gameStore';
 import {useStores} from '../../state/hooks';
+import {describeEntry} from '../../wording/describeEntry';
+import {nameOf} from '../../wording/names';
 import EventLog from './EventLog';
 
-const CurrentLog = () => {
+interface CurrentLogProps {
+  onCorrect: (eventId: string) => void;
+}
+
+const CurrentLog = ({onCorrect}: CurrentLogProps) => {
   const {games} = useStores();
-  const game = useStore(games, activeGame);
-  if (!game) {
+  const session = useStore(games, state => state.session);
+  if (session?.game.status !== 'active') {
     return (
       <EmptyState
         icon="history"
@@ -20,19 +24,22 @@ const CurrentLog = () => {
       />
     );
   }
-  const target = nextUndo(game.log);
+  const {players} = session.game;
+  const target = nextUndo(session);
   // Named in full, since a filter can hide the event that Undo takes back.
-  const {what, player} = target ? describeEntry(target, game.players) : {};
+  const {what, playerId} = target ? describeEntry(target, players) : {};
   return (
     <>
-      <EventLog game={game} />
+      <EventLog session={session} onCorrect={onCorrect} />
       <Footer>
         <Button
           testID="history-undo"
           icon="undo"
-          label={['Undo', player?.name, what].filter(Boolean).join(' · ')}
+          label={['Undo', playerId && nameOf(players, playerId), what]
+            .filter(Boolean)
+            .join(' · ')}
           disabled={!target}
-          onPress={() => games.dispatch({kind: 'undo'})}
+          onPress={() => games.dispatch({type: 'undo'})}
         />
       </Footer>
     </>

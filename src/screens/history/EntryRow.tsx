@@ -1,15 +1,17 @@
 import {memo} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
-import {describeEntry} from '../../wording/describeEntry';
 import Icon from '../../components/Icon';
 import PlayerBadge from '../../components/PlayerBadge';
-import type {TimelineEntry} from '../../game/timeline';
+import Tappable from '../../components/Tappable';
+import type {TimelineRow} from '../../game/timeline';
 import type {Player} from '../../game/types';
 import {colors, common, space, type} from '../../theme';
+import {describeRow} from '../../wording/describeEntry';
 
 interface EntryRowProps {
-  entry: TimelineEntry;
+  row: TimelineRow;
   players: readonly Player[];
+  onCorrect?: (eventId: string) => void;
 }
 
 const TIME = new Intl.DateTimeFormat(undefined, {
@@ -18,51 +20,71 @@ const TIME = new Intl.DateTimeFormat(undefined, {
   second: '2-digit',
 });
 
-const EntryRow = ({entry, players}: EntryRowProps) => {
-  const {player, what, details} = describeEntry(entry, players);
-  const time = TIME.format(entry.at);
+const fateOf = ({
+  type: kind,
+  entry: {event, move, inEffect},
+}: TimelineRow): string => {
+  if (!inEffect) {
+    return event.undone ? 'Undone' : 'Removed';
+  }
+  return kind === 'event' && move !== event.move ? 'Corrected' : '';
+};
+
+const EntryRow = ({row, players, onCorrect}: EntryRowProps) => {
+  const {event, move, inEffect} = row.entry;
+  const {playerId, what, details} = describeRow(row, players);
+  const player = players.find(({id}) => id === playerId);
   const who = player?.name ?? 'Table';
-  const struck = entry.undone && styles.undone;
+  const when = [fateOf(row), TIME.format(event.at)].filter(Boolean).join(' · ');
+  const struck = !inEffect && styles.struck;
+  const correctId = row.type === 'event' && row.correctId;
+  const Frame = correctId ? Tappable : View;
   return (
-    <View
+    <Frame
       testID="history-event"
       accessible
-      aria-label={[
-        entry.undone ? `Undone: ${who}` : who,
-        what,
-        ...details,
-        time,
-      ].join(', ')}
+      aria-label={[who, what, ...details, when].join(', ')}
+      accessibilityHint={correctId ? 'Corrects this' : undefined}
+      onPress={correctId ? () => onCorrect?.(correctId) : undefined}
       style={[common.ruled, styles.row]}>
       {player ? (
         <PlayerBadge player={player} players={players} />
       ) : (
         <Icon
-          name={entry.type === 'dice' ? 'dice-multiple' : 'restart'}
+          name={move.type === 'dice' ? 'dice-multiple' : 'restart'}
           size={32}
           color={colors.textMuted}
         />
       )}
       <View style={styles.text}>
         <View style={common.row}>
-          <Text numberOfLines={1} style={[type.caption, common.fill]}>
+          <Text
+            numberOfLines={1}
+            style={[type.caption, common.fill, styles.who]}>
             {who}
           </Text>
-          <Text style={type.caption}>{time}</Text>
+          <Text style={type.caption}>{when}</Text>
         </View>
-        <Text
-          style={[
-            type.strong,
-            entry.type === 'eliminated' && styles.eliminated,
-            struck,
-          ]}>
-          {what}
-        </Text>
-        {details.length > 0 && (
-          <Text style={[type.caption, struck]}>{details.join('\n')}</Text>
-        )}
+        <View style={common.row}>
+          <View style={styles.text}>
+            <Text
+              style={[
+                type.strong,
+                row.type === 'eliminated' && styles.eliminated,
+                struck,
+              ]}>
+              {what}
+            </Text>
+            {details.length > 0 && (
+              <Text style={[type.caption, struck]}>{details.join('\n')}</Text>
+            )}
+          </View>
+          {!!correctId && (
+            <Icon name="pencil-outline" size={20} color={colors.accent} />
+          )}
+        </View>
       </View>
-    </View>
+    </Frame>
   );
 };
 
@@ -74,8 +96,9 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   text: {flex: 1, gap: 2},
-  eliminated: {color: colors.redText},
-  undone: {color: colors.placeholder, textDecorationLine: 'line-through'},
+  who: {textAlign: 'left'},
+  eliminated: {color: colors.amber},
+  struck: {color: colors.placeholder, textDecorationLine: 'line-through'},
 });
 
 export default memo(EntryRow);

@@ -4,28 +4,34 @@ import {ScrollView, StyleSheet} from 'react-native';
 import EmptyState from '../../components/EmptyState';
 import List from '../../components/List';
 import PlayerChoices from '../../components/PlayerChoices';
-import {concerns, timeline} from '../../game/timeline';
-import type {Game} from '../../game/types';
+import {timeline} from '../../game/timeline';
+import type {Session} from '../../game/types';
 import {space} from '../../theme';
 import EntryRow from './EntryRow';
 
 interface EventLogProps {
-  game: Game;
+  session: Session;
+  onCorrect?: (eventId: string) => void;
   header?: ReactNode;
 }
 
-const EventLog = ({game, header}: EventLogProps) => {
+const FIRST_ROWS = 100;
+
+const EventLog = ({session, onCorrect, header}: EventLogProps) => {
   const [playerId, setPlayerId] = useState<string>();
-  const entries = useMemo(() => timeline(game), [game]);
-  const shown = useMemo(
-    () =>
-      playerId ? entries.filter(entry => concerns(entry, playerId)) : entries,
-    [entries, playerId],
+  const [limit, setLimit] = useState(FIRST_ROWS);
+  const rows = useMemo(
+    () => timeline(session, {playerId, limit}),
+    [session, playerId, limit],
   );
+  const {players} = session.game;
   return (
     <List
-      data={shown}
-      renderItem={({item}) => <EntryRow entry={item} players={game.players} />}
+      data={rows}
+      onEndReached={() => rows.length === limit && setLimit(2 * limit)}
+      renderItem={({item}) => (
+        <EntryRow row={item} onCorrect={onCorrect} players={players} />
+      )}
       ListHeaderComponent={
         <>
           {header}
@@ -35,7 +41,7 @@ const EventLog = ({game, header}: EventLogProps) => {
             contentContainerStyle={styles.filter}>
             <PlayerChoices
               testID="history-filter"
-              players={game.players}
+              players={players}
               nobody="Everyone"
               selectedId={playerId}
               onSelect={setPlayerId}

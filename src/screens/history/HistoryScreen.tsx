@@ -5,6 +5,7 @@ import type {RouteProps} from '../../navigation/routes';
 import {useBackAction} from '../../navigation/useBackAction';
 import {activeGame} from '../../state/gameStore';
 import {useStores} from '../../state/hooks';
+import Correction from './Correction';
 import CurrentLog from './CurrentLog';
 import DeleteDialog from './DeleteDialog';
 import PastGames from './PastGames';
@@ -17,6 +18,7 @@ const HistoryScreen = ({navigation}: RouteProps<'History'>) => {
     activeGame(games.getState()) ? 'current' : 'past',
   );
   const [deleting, setDeleting] = useState<string>();
+  const [correcting, setCorrecting] = useState<string>();
   const open = useCallback(
     (gameKey: string) => navigation.navigate('PastGame', {gameKey}),
     [navigation],
@@ -28,7 +30,14 @@ const HistoryScreen = ({navigation}: RouteProps<'History'>) => {
   return (
     <Screen
       dialog={
-        deleting && <DeleteDialog gameKey={deleting} onClose={closeDialog} />
+        correcting ? (
+          <Correction
+            eventId={correcting}
+            onClose={() => setCorrecting(undefined)}
+          />
+        ) : (
+          deleting && <DeleteDialog gameKey={deleting} onClose={closeDialog} />
+        )
       }>
       <Tabs
         testID="history-tab"
@@ -37,7 +46,7 @@ const HistoryScreen = ({navigation}: RouteProps<'History'>) => {
         onSelect={setTab}
       />
       {tab === 'current' ? (
-        <CurrentLog />
+        <CurrentLog onCorrect={setCorrecting} />
       ) : (
         <PastGames onOpen={open} onDelete={setDeleting} />
       )}

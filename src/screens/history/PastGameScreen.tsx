@@ -4,7 +4,7 @@ import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import Standings from '../../components/Standings';
 import {PROBLEM_DETAILS, outcomeText} from '../../wording/terms';
-import {openSession} from '../../game/table';
+import {openSession} from '../../game/replay';
 import type {RouteProps} from '../../navigation/routes';
 import {usePastGame} from '../../state/pastGames';
 import {common, space, type} from '../../theme';
@@ -26,10 +26,11 @@ const PastGameScreen = ({route}: RouteProps<'PastGame'>) => {
       />
     );
   }
+  const session = openSession(game);
   return (
     <Screen>
       <EventLog
-        game={game}
+        session={session}
         header={
           <View style={[common.card, common.padded, styles.summary]}>
             <View>
@@ -38,7 +39,7 @@ const PastGameScreen = ({route}: RouteProps<'PastGame'>) => {
               </Text>
               <Text style={type.caption}>{gameCaption(game)}</Text>
             </View>
-            <Standings session={openSession(game)} />
+            <Standings session={session} />
           </View>
         }
       />

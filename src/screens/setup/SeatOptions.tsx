@@ -4,6 +4,7 @@ import Choice from '../../components/Choice';
 import Grid from '../../components/Grid';
 import Section from '../../components/Section';
 import NameField from '../../components/NameField';
+import {defaultName} from '../../game/names';
 import {findLayout, layoutsFor} from '../../seating/layouts';
 import {useStores} from '../../state/hooks';
 import {common} from '../../theme';
@@ -66,7 +67,8 @@ const SeatOptions = () => {
           <NameField
             key={seat}
             testID={`setup-name-${seat}`}
-            seat={seat}
+            label={`Name of player ${seat + 1}`}
+            placeholder={defaultName(seat)}
             initialName={name}
             onChangeName={typed => rename(seat, typed)}
             style={[styles.name, {borderLeftColor: color}]}

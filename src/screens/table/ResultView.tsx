@@ -4,64 +4,73 @@ import Dialog from '../../components/Dialog';
 import Grid from '../../components/Grid';
 import Icon from '../../components/Icon';
 import Standings from '../../components/Standings';
-import {outcomeText} from '../../wording/terms';
+import type {RouteProps} from '../../navigation/routes';
 import {useSession, useStores} from '../../state/hooks';
-import {colors, common, space, type} from '../../theme';
+import {colors, common, type} from '../../theme';
+import {useAnnouncement} from '../../touch/screenReader';
+import {outcomeText} from '../../wording/terms';
 
-interface ResultViewProps {
-  onHome: () => void;
-}
-
-const ResultView = ({onHome}: ResultViewProps) => {
+const ResultView = ({navigation}: Pick<RouteProps<'Table'>, 'navigation'>) => {
   const {games} = useStores();
   const session = useSession(whole => whole);
   const {game} = session;
-  return (
-    <Dialog>
-      <View style={common.centre}>
-        <Icon
-          name={game.winnerPlayerId ? 'trophy' : 'flag-checkered'}
-          size={48}
-          color={colors.amber}
-        />
-        <Text
-          testID="result-title"
-          role="heading"
-          style={[type.display, type.centred, styles.title]}>
-          {outcomeText(game)}
-        </Text>
-      </View>
-      <Standings session={session} />
+  const {format, startingLife} = game;
+  useAnnouncement(outcomeText(game));
+
+  const actions = (
+    <Grid columns={2}>
       <Button
         testID="result-rematch"
         tone="primary"
         icon="restart"
         label="Rematch"
         onPress={() => games.start(game)}
-        style={styles.rematch}
+        style={styles.action}
       />
-      <Grid columns={2}>
-        <Button
-          testID="result-back"
-          label="Back to game"
-          onPress={() => games.dispatch({kind: 'reopen'})}
-          style={styles.half}
+      <Button
+        testID="result-change-players"
+        label="Change players"
+        onPress={() => navigation.replace('Setup', {format, startingLife})}
+        style={styles.action}
+      />
+      <Button
+        testID="result-back"
+        label="Back to game"
+        onPress={() => games.dispatch({type: 'reopen'})}
+        style={styles.action}
+      />
+      <Button
+        testID="result-home"
+        label="Home"
+        onPress={() => navigation.popTo('Home')}
+        style={styles.action}
+      />
+    </Grid>
+  );
+
+  return (
+    <Dialog footer={actions}>
+      <View style={[common.row, common.centre]}>
+        <Icon
+          name={game.winnerPlayerId ? 'trophy' : 'flag-checkered'}
+          size={36}
+          color={colors.amber}
         />
-        <Button
-          testID="result-home"
-          label="Home"
-          onPress={onHome}
-          style={styles.half}
-        />
-      </Grid>
+        <Text
+          testID="result-title"
+          role="heading"
+          style={[type.display, common.shrink, styles.title]}>
+          {outcomeText(game)}
+        </Text>
+      </View>
+      <Standings session={session} />
     </Dialog>
   );
 };
 
 const styles = StyleSheet.create({
   title: {fontSize: 28},
-  rematch: {marginTop: space.sm},
-  half: {paddingHorizontal: space.xs},
+  action: {flexGrow: 1, paddingHorizontal: 2},
 });
 
 export default ResultView;

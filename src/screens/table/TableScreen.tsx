@@ -1,20 +1,22 @@
-import {useCallback, useEffect, useMemo, useState} from 'react';
+import {useEffect, useLayoutEffect, useMemo, useState} from 'react';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
-import {arrangeSeats} from '../../seating/places';
 import type {Box} from '../../geometry';
-import {findLayout} from '../../seating/layouts';
 import type {RouteProps} from '../../navigation/routes';
 import {useBackAction} from '../../navigation/useBackAction';
+import {findLayout} from '../../seating/layouts';
+import {arrangeSeats} from '../../seating/places';
 import {useSession, useStores} from '../../state/hooks';
 import {common} from '../../theme';
 import Layer from '../../touch/Layer';
 import Board from './Board';
-import Overlays from './Overlays';
-import type {Overlay} from './Overlays';
+import GameMenu from './menu/GameMenu';
+import {OverlaysContext, createOverlays} from './overlays';
+import ResultView from './ResultView';
+import Sheets from './sheet/Sheets';
 
 const useSafeArea = (): Box => {
   const {width, height} = useSafeAreaFrame();
@@ -49,33 +51,32 @@ const TableScreen = ({navigation}: RouteProps<'Table'>) => {
   );
   const area = useSafeArea();
   const seating = useMemo(() => arrangeSeats(layout, area), [layout, area]);
-  const [overlay, setOverlay] = useState<Overlay>();
-  const covered = finished || overlay !== undefined;
+  const [overlays] = useState(() => createOverlays(seating, area));
+  const menu = useStore(overlays, state => state.menu);
 
-  const openMenu = useCallback(() => setOverlay('menu'), []);
-  const close = () => setOverlay(undefined);
-
+  useLayoutEffect(
+    () => overlays.setState({seating, area}),
+    [overlays, seating, area],
+  );
+  // Nothing stays open across the end of a game, whatever was pressed along with it.
+  useLayoutEffect(() => overlays.closeAll, [overlays, finished]);
   useKeepAwake(!finished);
-  useBackAction(!finished, covered ? close : openMenu);
+  useBackAction(!finished, overlays.back);
 
   return (
-    <Layer crowded style={common.fill}>
-      <Layer covered={covered} style={common.fill}>
-        <Board
-          key={gameId}
-          seating={seating}
-          onOpenSheet={setOverlay}
-          onOpenMenu={openMenu}
-        />
+    <OverlaysContext value={overlays}>
+      <Layer crowded style={common.fill}>
+        <Layer covered={finished || !!menu} style={common.fill}>
+          <Board key={gameId} seating={seating} />
+          <Sheets />
+        </Layer>
+        {finished ? (
+          <ResultView navigation={navigation} />
+        ) : (
+          menu && <GameMenu step={menu} navigation={navigation} />
+        )}
       </Layer>
-      <Overlays
-        navigation={navigation}
-        overlay={finished ? 'result' : overlay}
-        seating={seating}
-        area={area}
-        onClose={close}
-      />
-    </Layer>
+    </OverlaysContext>
   );
 };
 

@@ -22,7 +22,7 @@ const Artwork = ({uri, color, onError}: ArtworkProps) => {
 
 const styles = StyleSheet.create({
   artwork: {borderRadius: radius.panel, overflow: 'hidden'},
-  ring: {borderWidth: 3, borderRadius: radius.panel},
+  ring: {borderWidth: 4, borderRadius: radius.panel},
 });
 
 export default Artwork;

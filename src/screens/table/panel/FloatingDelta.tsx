@@ -9,9 +9,9 @@ import type {Box} from '../../../geometry';
 import {capped, signed} from '../../../wording/terms';
 import {MERGE_WINDOW_MS, lifeSwing} from '../../../game/steps';
 import {useStores} from '../../../state/hooks';
-import {colors, common} from '../../../theme';
-import FittedText from '../FittedText';
-import {figureSize} from './panelPlan';
+import {colors, common, radius} from '../../../theme';
+import FittedText from '../../../components/FittedText';
+import {figureSize} from './facePlan';
 import {panelStyles} from './panelStyles';
 
 interface FloatingDeltaProps {
@@ -74,14 +74,21 @@ const FloatingDelta = ({playerId, box, testID}: FloatingDeltaProps) => {
         common.centre,
         box,
         sign ? styles.risen : styles.sunk,
+        sign > 0 && styles.gain,
+        sign < 0 && styles.loss,
         motion,
       ]}>
       <FittedText
         testID={testID}
         style={[
           panelStyles.figures,
-          sign > 0 ? styles.gain : styles.loss,
-          {fontSize: figureSize(length, box)},
+          styles.ink,
+          {
+            fontSize: figureSize(length, {
+              width: box.width - 4,
+              height: box.height * 0.8,
+            }),
+          },
         ]}>
         <Figures swing={swing} />
       </FittedText>
@@ -91,9 +98,10 @@ const FloatingDelta = ({playerId, box, testID}: FloatingDeltaProps) => {
 
 const styles = StyleSheet.create({
   sunk: {transform: [{translateY: 8}]},
-  risen: {transform: [{translateY: 0}]},
-  gain: {color: colors.gain},
-  loss: {color: colors.loss},
+  risen: {borderRadius: radius.round, transform: [{translateY: 0}]},
+  ink: {color: colors.onBright},
+  gain: {backgroundColor: colors.gain},
+  loss: {backgroundColor: colors.loss},
 });
 
 export default FloatingDelta;

@@ -1,24 +1,25 @@
-import type {Box, Size} from '../../../geometry';
+import type {Box} from '../../../geometry';
 import {capped} from '../../../wording/terms';
 import {useSession} from '../../../state/hooks';
-import FittedText from '../FittedText';
-import {placeLife} from './panelPlan';
+import FittedText from '../../../components/FittedText';
+import {placeFigures} from './facePlan';
 import {panelStyles} from './panelStyles';
 
 interface LifeTotalProps {
   playerId: string;
   room: Box;
-  panel: Size;
   out: boolean;
   testID: string;
 }
 
 /** Only this renders on a tap, until the total gains or loses a figure. */
 const Figures = ({playerId}: Pick<LifeTotalProps, 'playerId'>) =>
-  useSession(({table}) => capped(table[playerId].life));
+  useSession(({tallies}) => capped(tallies[playerId].life));
 
-const LifeTotal = ({playerId, room, panel, out, testID}: LifeTotalProps) => {
-  const length = useSession(({table}) => capped(table[playerId].life).length);
+const LifeTotal = ({playerId, room, out, testID}: LifeTotalProps) => {
+  const length = useSession(
+    ({tallies}) => capped(tallies[playerId].life).length,
+  );
   return (
     <FittedText
       testID={testID}
@@ -26,7 +27,7 @@ const LifeTotal = ({playerId, room, panel, out, testID}: LifeTotalProps) => {
         panelStyles.placed,
         panelStyles.figures,
         out && panelStyles.muted,
-        placeLife(length, room, panel),
+        placeFigures(length, room),
       ]}>
       <Figures playerId={playerId} />
     </FittedText>

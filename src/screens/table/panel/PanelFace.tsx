@@ -1,50 +1,51 @@
 import {StyleSheet, View} from 'react-native';
-import {useShallow} from 'zustand/react/shallow';
-import type {Box, Size} from '../../../geometry';
-import {threatsTo} from '../../../game/commanders';
-import {eliminationReason} from '../../../game/elimination';
-import {COUNTERS} from '../../../game/types';
+import FittedText from '../../../components/FittedText';
+import {eliminationReason, isInDanger} from '../../../game/elimination';
 import type {Player} from '../../../game/types';
-import {usePlayers, useSession} from '../../../state/hooks';
-import {colors, common} from '../../../theme';
-import FittedText from '../FittedText';
+import type {Box, Size} from '../../../geometry';
+import {useSession} from '../../../state/hooks';
+import {colors, common, radius, space} from '../../../theme';
+import {fitText, fitWording} from '../../../wording/textFit';
+import {useOverlay} from '../overlays';
+import {placeFigures, planFace} from './facePlan';
 import FloatingDelta from './FloatingDelta';
 import LifeTotal from './LifeTotal';
-import PanelLine from './PanelLine';
-import {figureLine, planPanel} from './panelPlan';
 import {panelStyles} from './panelStyles';
-import Readouts from './Readouts';
 import StatusLine from './StatusLine';
 
 interface PanelFaceProps {
   player: Player;
   size: Size;
+  main: Box;
   credit?: string;
 }
 
-/** All that a panel shows. It takes no touches, and a change of life alone does not redraw it. */
-const PanelFace = ({player, size, credit}: PanelFaceProps) => {
-  const {id, seat, name} = player;
-  const players = usePlayers();
-  const {reason, ...tally} = useSession(
-    useShallow(({table}) => ({
-      ...table[id],
-      life: undefined,
-      reason: eliminationReason(table[id]),
-    })),
+const LEAST_CREDIT = 5;
+
+/** The life total and its labels. It takes no touches, and a change of life alone does not redraw it. */
+const PanelFace = ({
+  player: {id, seat, name, color},
+  size,
+  main,
+  credit,
+}: PanelFaceProps) => {
+  const reason = useSession(({tallies}) => eliminationReason(tallies[id]));
+  const inDanger = useSession(({tallies}) => isInDanger(tallies[id]));
+  const cantLose = useSession(({tallies}) => tallies[id].cantLose);
+  const goesFirst = useOverlay(({firstSeat}) => firstSeat === seat);
+  const waiting = useOverlay(({waitingSeat}) => waitingSeat === seat);
+  const plan = planFace(size, main, !!credit);
+  const status =
+    (waiting && 'waiting') ||
+    (goesFirst && 'first') ||
+    reason ||
+    (cantLose && 'cantLose');
+  const {fontSize} = fitWording(
+    [name],
+    plan.name.width - (credit ? space.sm : 0),
+    plan.name.height * 0.78,
   );
-  const hits = threatsTo(players, player, tally.commanderDamage).filter(
-    ({amount}) => amount > 0,
-  );
-  const counters = COUNTERS.map(type => ({type, value: tally[type]})).filter(
-    ({value}) => value > 0,
-  );
-  const hasStatus = !!reason || tally.cantLose;
-  const plan = planPanel(size, {
-    chipCount: hits.length + counters.length,
-    hasStatus,
-    hasCredit: !!credit,
-  });
+
   const mark = (sign: string, box: Box) => (
     <FittedText
       aria-hidden
@@ -52,7 +53,7 @@ const PanelFace = ({player, size, credit}: PanelFaceProps) => {
         panelStyles.placed,
         panelStyles.figures,
         styles.mark,
-        figureLine(box, plan.markSize),
+        placeFigures(1, box),
       ]}>
       {sign}
     </FittedText>
@@ -60,51 +61,65 @@ const PanelFace = ({player, size, credit}: PanelFaceProps) => {
 
   return (
     <View style={common.overlay}>
-      <PanelLine
+      <FittedText
         testID={`name-${seat}`}
-        text={name}
-        box={plan.name}
-        leastSize={9}
-      />
-      {!!credit && (
-        <PanelLine
-          testID={`credit-${seat}`}
-          text={credit}
-          box={plan.credit}
-          leastSize={6}
-        />
-      )}
-      {hasStatus && (
-        <StatusLine
-          seat={seat}
-          box={plan.status}
-          reason={reason}
-          cantLose={tally.cantLose}
-        />
-      )}
-      {mark('+', plan.plus)}
-      {mark('−', plan.minus)}
+        numberOfLines={1}
+        style={[
+          panelStyles.placed,
+          {
+            left: plan.name.left,
+            top: plan.name.top,
+            maxWidth: plan.name.width,
+            lineHeight: plan.name.height,
+            fontSize,
+          },
+          !!credit && [styles.onArt, {backgroundColor: color}],
+        ]}>
+        {name}
+      </FittedText>
       <LifeTotal
         testID={`life-${seat}`}
         playerId={id}
         room={plan.life}
-        panel={size}
         out={!!reason}
       />
+      {mark('+', plan.plus)}
+      {mark('−', plan.minus)}
       <FloatingDelta testID={`delta-${seat}`} playerId={id} box={plan.delta} />
-      <Readouts
-        seat={seat}
-        players={players}
-        hits={hits}
-        counters={counters}
-        boxes={plan.chips}
-      />
+      {status && <StatusLine seat={seat} box={plan.status} status={status} />}
+      {!!credit && (
+        <FittedText
+          testID={`credit-${seat}`}
+          numberOfLines={1}
+          style={[
+            panelStyles.placed,
+            plan.credit,
+            {
+              fontSize: Math.max(
+                LEAST_CREDIT,
+                fitText(credit, plan.credit.width, plan.credit.height * 0.85),
+              ),
+              lineHeight: plan.credit.height,
+            },
+          ]}>
+          {credit}
+        </FittedText>
+      )}
+      {(inDanger || goesFirst) && (
+        <View
+          testID={goesFirst ? undefined : `danger-${seat}`}
+          style={[common.overlay, styles.edge, goesFirst && styles.first]}
+        />
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   mark: {color: colors.faint},
+  onArt: {paddingHorizontal: space.xs, borderRadius: 6, overflow: 'hidden'},
+  edge: {borderWidth: 3, borderRadius: radius.panel, borderColor: colors.amber},
+  first: {borderColor: colors.onPlayer},
 });
 
 export default PanelFace;

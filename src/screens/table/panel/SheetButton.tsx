@@ -1,51 +1,82 @@
 import {StyleSheet, View} from 'react-native';
+import {useShallow} from 'zustand/react/shallow';
 import Icon from '../../../components/Icon';
-import type {Size} from '../../../geometry';
 import Tappable from '../../../components/Tappable';
 import type {Player} from '../../../game/types';
+import type {Box} from '../../../geometry';
 import {useSession} from '../../../state/hooks';
-import {TOUCH, colors, common, radius, space} from '../../../theme';
-import FittedText from '../FittedText';
-import {sheetButtonSize} from './panelPlan';
+import {colors, common} from '../../../theme';
+import type {Attacker} from '../../../wording/attackers';
+import {useOverlays} from '../overlays';
+import {CONTROL_GAP, panelStyles} from './panelStyles';
+import ReadoutRow from './ReadoutRow';
+import {readoutsOf} from './readouts';
 
 interface SheetButtonProps {
   player: Player;
-  panel: Size;
-  onPress: () => void;
+  box: Box;
+  /** The commanders that have no tile, by owner. */
+  untiled: Attacker[][];
 }
 
-const SheetButton = ({player, panel, onPress}: SheetButtonProps) => {
-  const commander = useSession(({game}) => game.format === 'commander');
-  const {width, height} = sheetButtonSize(panel);
-  const [short, long] = commander ? ['CMDR', 'Cmdr dmg'] : ['MORE', 'Counters'];
+const LEAST_ROW = 13;
+
+/** Opens the sheet, and shows what is counted there. */
+const SheetButton = ({player, box, untiled}: SheetButtonProps) => {
+  const {id, seat, name} = player;
+  const {openSheet} = useOverlays();
+  const counts = useSession(
+    useShallow(({tallies}) => {
+      const {poison, experience, storm, commanderDamage} = tallies[id];
+      return {
+        poison,
+        experience,
+        storm,
+        damage: untiled.length > 0 ? commanderDamage : undefined,
+      };
+    }),
+  );
+  const width = box.width - 2 * CONTROL_GAP;
+  const room = box.height - 2 * CONTROL_GAP;
+  const rows = readoutsOf(seat, counts, untiled, Math.floor(room / LEAST_ROW));
+  const height = Math.min(room / rows.length, Math.max(24, room * 0.45));
+  const dots = Math.min(
+    room - rows.length * height || room,
+    Math.min(width, room) * 0.55,
+  );
+  const spoken = rows.flatMap(({values}) =>
+    values.map(({label, value}) => `${label} ${value}. `),
+  );
   return (
     <Tappable
-      testID={`open-sheet-${player.seat}`}
-      aria-label={`${player.name}: ${commander ? 'commander damage, ' : ''}counters and options`}
-      onPress={onPress}
-      style={[styles.button, {width: width, height: height}, common.centre]}>
-      <View style={[common.centre, styles.tile]}>
-        <Icon
-          name={commander ? 'sword-cross' : 'tune-variant'}
-          size={height * 0.4}
-          color={colors.onPlayer}
-        />
-        <FittedText style={{fontSize: height * 0.235}}>
-          {width > TOUCH ? long : short}
-        </FittedText>
+      testID={`open-sheet-${seat}`}
+      aria-label={`${name}: ${spoken.join('')}Counters and options`}
+      onPress={() => openSheet({seat, damageFirst: untiled.length > 0})}
+      style={[panelStyles.control, box]}>
+      <View
+        style={[
+          panelStyles.plate,
+          common.centre,
+          rows.length > 0 && styles.filled,
+        ]}>
+        {rows.map(row => (
+          <ReadoutRow
+            key={row.values[0].testID}
+            readout={row}
+            width={width}
+            height={height}
+          />
+        ))}
+        {dots >= 12 && (
+          <Icon name="dots-horizontal" size={dots} color={colors.onPlayer} />
+        )}
       </View>
     </Tappable>
   );
 };
 
 const styles = StyleSheet.create({
-  button: {position: 'absolute', top: 0, right: 0, padding: space.xs},
-  tile: {
-    flex: 1,
-    alignSelf: 'stretch',
-    borderRadius: radius.card,
-    backgroundColor: colors.inset,
-  },
+  filled: {backgroundColor: colors.inset},
 });
 
 export default SheetButton;

@@ -1,63 +1,67 @@
 import {StyleSheet, View} from 'react-native';
+import FittedText from '../../../components/FittedText';
 import type {Box} from '../../../geometry';
-import {fitText} from '../../../wording/textFit';
+import {colors, common, space} from '../../../theme';
 import {REASON_NAMES} from '../../../wording/terms';
-import type {EliminationReason} from '../../../game/types';
-import {colors} from '../../../theme';
-import FittedText from '../FittedText';
+import {fitWording} from '../../../wording/textFit';
 import {panelStyles} from './panelStyles';
 
 interface StatusLineProps {
   seat: number;
   box: Box;
-  reason?: EliminationReason;
-  cantLose: boolean;
+  status: keyof typeof STATUSES;
 }
 
-const PADDING = 3;
+const out = (...causes: string[]) => ({
+  id: 'out',
+  wordings: causes.map(cause => `Out: ${cause}`),
+  backgroundColor: colors.redText,
+});
+const note = (id: string, ...wordings: string[]) => ({
+  id,
+  wordings,
+  backgroundColor: colors.text,
+});
 
-const StatusLine = ({seat, box, reason, cantLose}: StatusLineProps) => {
-  const tags = [
-    ...(reason
-      ? [
-          {
-            id: 'out',
-            text: `Out: ${REASON_NAMES[reason]}`,
-            backgroundColor: colors.redText,
-          },
-        ]
-      : []),
-    ...(cantLose
-      ? [{id: 'cant-lose', text: 'Can’t lose', backgroundColor: colors.text}]
-      : []),
-  ];
-  const fontSize = fitText(
-    tags.map(tag => tag.text).join(''),
-    box.width - tags.length * 2 * PADDING,
-    box.height * 0.7,
+/** Each from its longest wording to its shortest. */
+const STATUSES = {
+  conceded: out(REASON_NAMES.conceded, 'left'),
+  commander: out(REASON_NAMES.commander, 'commander', 'cmdr'),
+  poison: out(REASON_NAMES.poison),
+  life: out(REASON_NAMES.life, 'life'),
+  cantLose: note('cant-lose', 'Can’t lose'),
+  first: note('first', 'Goes first'),
+  waiting: note('waiting', 'Another sheet is open', 'Sheet in use'),
+};
+
+const StatusLine = ({seat, box, status}: StatusLineProps) => {
+  const {id, wordings, backgroundColor} = STATUSES[status];
+  const {text, fontSize} = fitWording(
+    wordings,
+    box.width - space.sm,
+    box.height * 0.76,
   );
   return (
-    <View style={[panelStyles.placed, styles.line, box]}>
-      {tags.map(({id, text, backgroundColor}) => (
-        <FittedText
-          key={id}
-          testID={`${id}-${seat}`}
-          numberOfLines={1}
-          style={[styles.tag, {fontSize, backgroundColor}]}>
-          {text}
-        </FittedText>
-      ))}
+    <View style={[panelStyles.placed, common.centre, box]}>
+      <FittedText
+        testID={`${id}-${seat}`}
+        aria-label={wordings[0]}
+        numberOfLines={1}
+        style={[
+          styles.tag,
+          {fontSize, lineHeight: box.height, backgroundColor},
+        ]}>
+        {text}
+      </FittedText>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  line: {flexDirection: 'row', alignItems: 'flex-start', gap: PADDING},
   tag: {
     color: colors.onBright,
-    paddingHorizontal: PADDING,
-    paddingBottom: 1,
-    borderRadius: 4,
+    paddingHorizontal: space.xs,
+    borderRadius: 6,
     overflow: 'hidden',
   },
 });

@@ -1,65 +1,78 @@
 import {useState} from 'react';
-import {Text, View} from 'react-native';
-import Section from '../../../components/Section';
+import {StyleSheet, View} from 'react-native';
 import Icon from '../../../components/Icon';
+import Label from '../../../components/Label';
 import Tappable from '../../../components/Tappable';
-import {threatsTo} from '../../../game/commanders';
-import type {Threat} from '../../../game/commanders';
-import {commanderKey} from '../../../game/table';
-import type {Player, Tally} from '../../../game/types';
-import {usePlayers} from '../../../state/hooks';
-import {colors, common, type} from '../../../theme';
-import {hitRequest} from './amountRequests';
-import type {AmountRequest} from './amountRequests';
-import ThreatRow from './ThreatRow';
-import {useAnswer} from './useAnswer';
+import {commanderKey} from '../../../game/gauges';
+import type {Player} from '../../../game/types';
+import {useSession} from '../../../state/hooks';
+import {colors, common, space, type} from '../../../theme';
+import type {Attacker} from '../../../wording/attackers';
+import {isolate} from '../../../wording/names';
+import {useAttackers} from '../../amount/useAttackers';
+import DamageRow from './DamageRow';
 
 interface DamageGridProps {
   player: Player;
-  tally: Tally;
-  onAsk: (request: AmountRequest) => void;
-  onClose: () => void;
 }
 
-const DamageGrid = ({player, tally, onAsk, onClose}: DamageGridProps) => {
-  const threats = threatsTo(usePlayers(), player, tally.commanderDamage);
-  const own = threats.filter(({owner}) => owner.id === player.id);
-  const [ownShown, setOwnShown] = useState(own.some(({amount}) => amount > 0));
-  const answer = useAnswer(onClose);
+const DamageGrid = ({player}: DamageGridProps) => {
+  const attackers = useAttackers();
+  const own = attackers[player.seat];
+  const ownHasHit = useSession(({tallies}) =>
+    own.some(
+      ({commander}) =>
+        tallies[player.id].commanderDamage[commanderKey(commander)],
+    ),
+  );
+  // Once shown it stays, so that stepping it down to 0 takes nothing from under the finger.
+  const [opened, setOpened] = useState(ownHasHit);
 
-  const row = (threat: Threat) => (
-    <ThreatRow
-      key={commanderKey(threat.cell)}
-      threat={threat}
-      request={hitRequest(threat, player, tally)}
-      onAsk={onAsk}
-      onAnswer={answer}
+  const row = (attacker: Attacker) => (
+    <DamageRow
+      key={commanderKey(attacker.commander)}
+      player={player}
+      attacker={attacker}
     />
   );
-  const ownLabel = <Text style={type.caption}>Own commander</Text>;
+  const ownLabel = (
+    <Label style={[type.fine, styles.caption]}>Own commander</Label>
+  );
 
   return (
-    <Section label={`Commander damage to ${player.name}`}>
-      <View style={common.tight}>
-        {threats.filter(threat => !own.includes(threat)).map(row)}
-        {ownShown ? (
-          <>
-            {ownLabel}
-            {own.map(row)}
-          </>
-        ) : (
-          <Tappable
-            testID="own-commander"
-            aria-expanded={false}
-            onPress={() => setOwnShown(true)}
-            style={common.row}>
-            <Icon name="chevron-down" color={colors.textMuted} />
-            {ownLabel}
-          </Tappable>
-        )}
-      </View>
-    </Section>
+    <View style={styles.grid}>
+      <Label
+        role="heading"
+        numberOfLines={1}
+        style={[type.fine, styles.caption]}>
+        Commander damage to {isolate(player.name)}
+      </Label>
+      {attackers
+        .filter(others => others !== own)
+        .flat()
+        .map(row)}
+      {opened || ownHasHit ? (
+        <>
+          {ownLabel}
+          {own.map(row)}
+        </>
+      ) : (
+        <Tappable
+          testID="own-commander"
+          aria-expanded={false}
+          onPress={() => setOpened(true)}
+          style={common.row}>
+          {ownLabel}
+          <Icon name="chevron-right" size={18} color={colors.textMuted} />
+        </Tappable>
+      )}
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  grid: {gap: 3},
+  caption: {paddingLeft: space.xs},
+});
 
 export default DamageGrid;

@@ -1,104 +1,101 @@
 import {useEffect, useState} from 'react';
-import {Keyboard} from 'react-native';
-import PlayerBadge from '../../../components/PlayerBadge';
-import type {Box} from '../../../geometry';
-import type {Place} from '../../../seating/places';
+import {Keyboard, StyleSheet, Text} from 'react-native';
+import Label from '../../../components/Label';
+import SheetBody from '../../../components/SheetBody';
+import SheetHeader from '../../../components/SheetHeader';
 import Tabs from '../../../components/Tabs';
+import {exitOf} from '../../../game/standings';
 import {usePlayers, useSession} from '../../../state/hooks';
-import AmountPad from './AmountPad';
-import type {AmountRequest} from './amountRequests';
+import {colors, type} from '../../../theme';
+import {useTouchScope} from '../../../touch/context';
+import {exitCause} from '../../../wording/terms';
+import {useOverlays} from '../overlays';
+import type {OpenSheet} from '../overlays';
 import GameTab from './GameTab';
 import PlayerTab from './PlayerTab';
-import SheetFrame from './SheetFrame';
-import SheetHeader from './SheetHeader';
-import {planSheet} from './sheetPlan';
 
 interface PlayerSheetProps {
-  seat: number;
-  place: Place;
-  area: Box;
-  onChooseArtwork: (playerId: string) => void;
-  onClose: () => void;
+  sheet: OpenSheet;
 }
 
 const TABS = {game: 'Game', player: 'Player'};
+const CLOCK = {hour: 'numeric', minute: '2-digit'} as const;
 
 const PlayerSheet = ({
-  seat,
-  place,
-  area,
-  onChooseArtwork,
-  onClose,
+  sheet: {seat, damageFirst, typing},
 }: PlayerSheetProps) => {
-  const players = usePlayers();
-  const player = players[seat];
-  const life = useSession(({table}) => table[player.id].life);
+  const {editSheet, closeSheet} = useOverlays();
+  const {touches} = useTouchScope();
+  const player = usePlayers()[seat];
+  const life = useSession(({tallies}) => tallies[player.id].life);
+  const out = useSession(({game, latest}) => {
+    const exit = exitOf(latest, player.id);
+    const time =
+      exit && new Date(exit.event.at).toLocaleTimeString(undefined, CLOCK);
+    return exit && `Out at ${time}: ${exitCause(exit, game.players)}`;
+  });
   const [tab, setTab] = useState<keyof typeof TABS>('game');
-  const [request, setRequest] = useState<AmountRequest>();
-  const [typing, setTyping] = useState(false);
-  const plan = planSheet(place, area, typing);
-  const {wide} = plan;
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidHide', () => {
-      Keyboard.dismiss();
-      setTyping(false);
-    });
-    return () => subscription.remove();
-  }, []);
-
-  const tabs = (
-    <Tabs
-      testID="sheet-tab"
-      labels={TABS}
-      selected={tab}
-      onSelect={next => {
-        setTab(next);
-        setTyping(false);
-      }}
-    />
-  );
+    if (typing) {
+      // The sheet has moved from under the finger that tapped the field.
+      touches.runs.retire();
+      const subscription = Keyboard.addListener('keyboardDidHide', () => {
+        Keyboard.dismiss();
+        editSheet(seat, {typing: false});
+      });
+      return () => {
+        touches.runs.retire();
+        subscription.remove();
+      };
+    }
+  }, [typing, touches, editSheet, seat]);
 
   return (
-    <SheetFrame plan={plan} color={player.color} onClose={onClose}>
-      {request ? (
-        <AmountPad
-          request={request}
-          wide={wide}
-          onBack={() => setRequest(undefined)}
-          onClose={onClose}
+    <>
+      <SheetHeader
+        title={
+          <Label
+            role="heading"
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={[type.compact, styles.name]}>
+            {player.name}
+          </Label>
+        }
+        subtitle={
+          <>
+            {life} life
+            {!!out && <Text style={styles.out}> · {out}</Text>}
+          </>
+        }
+        onClose={() => closeSheet(seat)}>
+        <Tabs
+          testID="sheet-tab"
+          compact
+          labels={TABS}
+          selected={tab}
+          onSelect={next => {
+            setTab(next);
+            Keyboard.dismiss();
+            editSheet(seat, {typing: false});
+          }}
         />
-      ) : (
-        <>
-          <SheetHeader
-            leading={
-              <PlayerBadge player={player} players={players} size={36} />
-            }
-            title={player.name}
-            subtitle={`${life} life`}
-            onClose={onClose}>
-            {wide && tabs}
-          </SheetHeader>
-          {!wide && tabs}
-          {tab === 'game' ? (
-            <GameTab
-              player={player}
-              wide={wide}
-              onAsk={setRequest}
-              onClose={onClose}
-            />
-          ) : (
-            <PlayerTab
-              player={player}
-              wide={wide}
-              onTyping={setTyping}
-              onChooseArtwork={() => onChooseArtwork(player.id)}
-            />
-          )}
-        </>
-      )}
-    </SheetFrame>
+      </SheetHeader>
+      <SheetBody key={tab}>
+        {tab === 'game' ? (
+          <GameTab player={player} damageFirst={damageFirst} />
+        ) : (
+          <PlayerTab player={player} />
+        )}
+      </SheetBody>
+    </>
   );
 };
+
+const styles = StyleSheet.create({
+  name: {fontSize: 17, textAlign: 'left'},
+  out: {color: colors.redText},
+});
 
 export default PlayerSheet;

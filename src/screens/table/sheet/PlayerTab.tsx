@@ -1,41 +1,32 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Button from '../../../components/Button';
-import Section from '../../../components/Section';
-import NameField from '../../../components/NameField';
 import SwitchRow from '../../../components/SwitchRow';
 import {secondCommanderHasHit} from '../../../game/commanders';
 import type {Player, Profile} from '../../../game/types';
 import {useSession, useStores} from '../../../state/hooks';
 import {space} from '../../../theme';
 import BackgroundOptions from './BackgroundOptions';
-import SheetBody from './SheetBody';
+import NameFields from './NameFields';
 
 interface PlayerTabProps {
   player: Player;
-  wide: boolean;
-  onTyping: (typing: boolean) => void;
-  onChooseArtwork: () => void;
 }
 
-const PlayerTab = ({
-  player,
-  wide,
-  onTyping,
-  onChooseArtwork,
-}: PlayerTabProps) => {
+const PlayerTab = ({player}: PlayerTabProps) => {
   const {games} = useStores();
   const playerId = player.id;
-  const {conceded, cantLose} = useSession(({table}) => table[playerId]);
-  const commander = useSession(({game}) => game.format === 'commander');
+  const {conceded, cantLose} = useSession(({tallies}) => tallies[playerId]);
+  const isCommander = useSession(({game}) => game.format === 'commander');
   const partnerLocked =
-    useSession(session => secondCommanderHasHit(session, playerId)) &&
+    useSession(({tallies}) => secondCommanderHasHit(tallies, playerId)) &&
     player.partner;
   const edit = (changes: Partial<Profile>) =>
-    games.dispatch({kind: 'profile', playerId, changes});
+    games.dispatch({type: 'profile', playerId, changes});
 
-  const options = (
-    <>
-      {commander && (
+  return (
+    <View style={styles.tab}>
+      <NameFields player={player} onEdit={edit} />
+      {isCommander && (
         <SwitchRow
           testID="partner-switch"
           title="Partner commanders"
@@ -49,49 +40,32 @@ const PlayerTab = ({
           style={styles.option}
         />
       )}
+      <BackgroundOptions player={player} onEdit={edit} />
       <SwitchRow
         testID="cant-lose-switch"
         title="Can’t lose"
         subtitle="Stay in whatever the totals say"
         value={cantLose}
-        onChange={on => games.dispatch({kind: 'cantLose', playerId, on})}
+        onChange={on => games.dispatch({type: 'cantLose', playerId, on})}
         style={styles.option}
       />
       <Button
+        key={String(conceded)}
         testID="concede"
         tone={conceded ? 'primary' : 'danger'}
         icon={conceded ? 'account-reactivate' : 'flag-variant'}
         label={conceded ? 'Rejoin' : 'Concede'}
         onPress={() =>
-          games.dispatch({kind: 'conceded', playerId, on: !conceded})
+          games.dispatch({type: 'conceded', playerId, on: !conceded})
         }
       />
-    </>
-  );
-
-  return (
-    <SheetBody wide={wide} aside={options}>
-      <Section label="Name">
-        <NameField
-          testID="player-name"
-          seat={player.seat}
-          initialName={player.name}
-          onChangeName={name => edit({name})}
-          onFocus={() => onTyping(true)}
-          onSubmitEditing={() => onTyping(false)}
-        />
-      </Section>
-      <BackgroundOptions
-        profile={player}
-        onEdit={edit}
-        onChooseArtwork={onChooseArtwork}
-      />
-    </SheetBody>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  option: {paddingHorizontal: space.xs, paddingVertical: space.xs},
+  tab: {gap: space.sm, padding: space.xs},
+  option: {paddingHorizontal: 0, paddingVertical: space.xs},
 });
 
 export default PlayerTab;

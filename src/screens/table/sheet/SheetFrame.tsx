@@ -1,68 +1,72 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Animated from 'react-native-reanimated';
 import type {CSSAnimationProperties} from 'react-native-reanimated';
 import {useMotion} from '../../../components/motion';
-import Scrim from '../../../components/Scrim';
-import {placeStyle} from '../../../seating/places';
+import type {Size} from '../../../geometry';
+import {placeStyle, seenSize} from '../../../seating/places';
+import type {Place} from '../../../seating/places';
+import {usePlayers} from '../../../state/hooks';
 import {colors, radius} from '../../../theme';
-import type {SheetPlan} from './sheetPlan';
+import Layer from '../../../touch/Layer';
 
 interface SheetFrameProps {
-  plan: SheetPlan;
-  color: string;
-  onClose: () => void;
+  seat: number;
+  place: Place;
+  onTop: boolean;
+  covered: boolean;
+  onEscape: () => void;
   children: ReactNode;
 }
 
+const BORDER = 2;
+
 const RISE: CSSAnimationProperties = {
   animationName: {
-    from: {transform: [{translateY: 48}]},
-    to: {transform: [{translateY: 0}]},
+    from: {opacity: 0.4, transform: [{translateY: 12}]},
+    to: {opacity: 1, transform: [{translateY: 0}]},
   },
   animationDuration: 120,
   animationTimingFunction: 'ease-out',
 };
 
-const SheetFrame = ({plan, color, onClose, children}: SheetFrameProps) => (
-  <View
+export const innerSize = (place: Place): Size => {
+  const {width, height} = seenSize(place);
+  return {width: width - 2 * BORDER, height: height - 2 * BORDER};
+};
+
+const SheetFrame = ({
+  seat,
+  place,
+  onTop,
+  covered,
+  onEscape,
+  children,
+}: SheetFrameProps) => (
+  <Layer
     role="dialog"
-    aria-modal
-    onAccessibilityEscape={onClose}
-    style={[StyleSheet.absoluteFill, styles.clip]}>
-    <Scrim onPress={onClose} />
-    <View
+    covered={covered}
+    onAccessibilityEscape={onEscape}
+    style={[placeStyle(place), styles.frame, onTop && styles.onTop]}>
+    <Animated.View
+      testID="sheet"
       style={[
-        placeStyle(plan.frame),
-        styles.frame,
-        plan.atTop && styles.atTop,
+        styles.sheet,
+        {borderColor: usePlayers()[seat].color},
+        useMotion(RISE),
       ]}>
-      <Animated.View
-        testID="sheet"
-        style={[
-          styles.sheet,
-          plan.sheet,
-          {borderColor: color},
-          useMotion(RISE),
-        ]}>
-        {children}
-      </Animated.View>
-    </View>
-  </View>
+      {children}
+    </Animated.View>
+  </Layer>
 );
 
 const styles = StyleSheet.create({
-  clip: {overflow: 'hidden'},
-  frame: {
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    pointerEvents: 'box-none',
-  },
-  atTop: {justifyContent: 'flex-start'},
+  frame: {overflow: 'hidden'},
+  onTop: {zIndex: 1},
   sheet: {
-    maxHeight: '100%',
-    borderRadius: radius.sheet,
-    borderWidth: 2,
+    flex: 1,
+    borderRadius: radius.panel,
+    borderWidth: BORDER,
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },

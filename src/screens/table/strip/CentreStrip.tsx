@@ -1,22 +1,24 @@
-import {useEffect, useState} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
-import {describeEntry} from '../../../wording/describeEntry';
-import Icon from '../../../components/Icon';
+import {memo, useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useShallow} from 'zustand/react/shallow';
+import {nextRedo, nextUndo} from '../../../game/undo';
 import {placeStyle, seenSize} from '../../../seating/places';
 import type {Place} from '../../../seating/places';
-import Tappable from '../../../components/Tappable';
-import {nextRedo, nextUndo} from '../../../game/undo';
-import {activeGame} from '../../../state/gameStore';
+import {stripBeside} from '../../../seating/sheetPlaces';
+import {requireSession} from '../../../state/gameStore';
 import {useSession, useStores} from '../../../state/hooks';
-import {TOUCH, colors, common, radius} from '../../../theme';
+import {TOUCH, common} from '../../../theme';
 import {useTouchScope} from '../../../touch/context';
+import {announce} from '../../../touch/screenReader';
+import {describeEntry} from '../../../wording/describeEntry';
+import {placeOf, useOverlay, useOverlays} from '../overlays';
 import DeclareOffer from './DeclareOffer';
+import StripButton from './StripButton';
 import StripMessage from './StripMessage';
 import type {Message} from './StripMessage';
 
 interface CentreStripProps {
-  place: Place;
-  onOpenMenu: () => void;
+  whole: Place;
 }
 
 const MESSAGE_MS = 2500;
@@ -25,73 +27,87 @@ const DIRECTIONS = {
   redo: {next: nextRedo, done: 'Redid'},
 };
 
-const CentreStrip = ({place, onOpenMenu}: CentreStripProps) => {
+/** It moves out from under an open sheet, so that Undo stays in reach. */
+const CentreStrip = ({whole}: CentreStripProps) => {
   const {games, tick} = useStores();
   const {touches} = useTouchScope();
-  const canUndo = useSession(({game}) => !!nextUndo(game.log));
-  const canRedo = useSession(({game}) => !!nextRedo(game.log));
+  const {setMenu} = useOverlays();
+  const canUndo = useSession(session => !!nextUndo(session));
+  const canRedo = useSession(session => !!nextRedo(session));
   const [message, setMessage] = useState<Message>();
+  const box = useOverlay(
+    useShallow(
+      state =>
+        stripBeside(
+          whole,
+          state.sheets.map(sheet => placeOf(state, sheet).box),
+        ).box,
+    ),
+  );
 
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibility(
-        [message.text, message.who].join(' '),
-      );
+      announce([message.text, message.who].join(' '));
       const timer = setTimeout(() => setMessage(undefined), MESSAGE_MS);
       return () => clearTimeout(timer);
     }
   }, [message]);
 
-  const travel = (kind: keyof typeof DIRECTIONS) => {
-    const {next, done} = DIRECTIONS[kind];
-    const game = activeGame(games.getState());
-    const event = game && next(game.log);
-    if (event) {
-      const {what, player} = describeEntry(event, game.players);
+  const travel = (type: keyof typeof DIRECTIONS) => {
+    const {next, done} = DIRECTIONS[type];
+    const session = requireSession(games.getState());
+    const {players} = session.game;
+    const entry = next(session);
+    if (entry) {
+      const {what, playerId} = describeEntry(entry, players);
       touches.endHolds();
-      games.dispatch({kind});
+      games.dispatch({type});
       tick();
-      setMessage({text: `${done} ${what.toLowerCase()}`, who: player?.name});
+      setMessage({
+        text: `${done} ${what[0].toLowerCase()}${what.slice(1)}`,
+        who: players.find(({id}) => id === playerId)?.name,
+      });
     }
   };
 
-  const length = seenSize(place).width;
-  const buttonWidth = length > 500 ? 60 : TOUCH;
-  const room = (length - 3 * buttonWidth) / 2;
-
-  const button = (
-    name: 'undo' | 'menu' | 'redo',
-    label: string,
-    enabled: boolean,
-    onPress: () => void,
-  ) => (
-    <Tappable
-      testID={`table-${name}`}
-      aria-label={label}
-      aria-disabled={!enabled}
-      onPress={onPress}
-      style={[{width: buttonWidth, height: TOUCH}, common.centre]}>
-      <View
-        style={[
-          common.centre,
-          styles.disc,
-          name === 'menu' && styles.menu,
-          !enabled && common.disabled,
-          {transform: [{rotate: `${-place.turn}deg`}]},
-        ]}>
-        <Icon name={name} />
-      </View>
-    </Tappable>
-  );
-
+  const place = {box, turn: whole.turn};
+  const {width: length, height} = seenSize(place);
+  const width = length > 500 ? 60 : TOUCH;
+  const room = (length - 3 * width) / 2;
+  if (room < 0 || height < TOUCH) {
+    return null;
+  }
+  const button = {width, turn: place.turn};
   return (
-    <View style={[placeStyle(place), styles.strip]}>
-      <StripMessage width={room} message={message} />
-      {button('undo', 'Undo', canUndo, () => travel('undo'))}
-      {button('menu', 'Game menu', true, onOpenMenu)}
-      {button('redo', 'Redo', canRedo, () => travel('redo'))}
+    // Its buttons are new ones once it has moved.
+    <View
+      key={`${box.top}/${length}`}
+      style={[placeStyle(place), styles.strip]}>
+      <View style={[common.centre, {width: room}]}>
+        {room >= TOUCH && <StripMessage width={room} message={message} />}
+      </View>
+      <StripButton
+        {...button}
+        name="undo"
+        label="Undo"
+        disabled={!canUndo}
+        onPress={() => travel('undo')}
+      />
+      <StripButton
+        {...button}
+        name="menu"
+        label="Game menu"
+        onPress={() => setMenu('menu')}
+      />
+      <StripButton
+        {...button}
+        name="redo"
+        label="Redo"
+        disabled={!canRedo}
+        onPress={() => travel('redo')}
+      />
       <View style={[common.fill, common.centre]}>
-        <DeclareOffer room={room} />
+        {room >= TOUCH && <DeclareOffer room={room} />}
       </View>
     </View>
   );
@@ -99,8 +115,6 @@ const CentreStrip = ({place, onOpenMenu}: CentreStripProps) => {
 
 const styles = StyleSheet.create({
   strip: {flexDirection: 'row'},
-  disc: {width: 36, height: 36, borderRadius: radius.round},
-  menu: {backgroundColor: colors.raised},
 });
 
-export default CentreStrip;
+export default memo(CentreStrip);

@@ -4,7 +4,7 @@ import Tappable from '../../../components/Tappable';
 import {offeredOutcome} from '../../../game/elimination';
 import {useSession, useStores} from '../../../state/hooks';
 import {TOUCH, colors, common, radius, space, type} from '../../../theme';
-import FittedText from '../FittedText';
+import FittedText from '../../../components/FittedText';
 
 interface DeclareOfferProps {
   room: number;
@@ -21,7 +21,7 @@ const DeclareOffer = ({room}: DeclareOfferProps) => {
     <Tappable
       testID="declare-result"
       aria-label={label}
-      onPress={() => games.dispatch({kind: 'finish', outcome})}
+      onPress={() => games.dispatch({type: 'finish', outcome})}
       style={[{width: Math.min(room, 180), height: TOUCH}, common.centre]}>
       <View style={[common.centre, styles.pill]}>
         <FittedText
@@ -37,11 +37,12 @@ const styles = StyleSheet.create({
   pill: {
     flex: 1,
     alignSelf: 'stretch',
-    margin: space.xs,
+    marginVertical: space.xs,
+    marginHorizontal: 1,
     borderRadius: radius.card,
     backgroundColor: colors.accent,
   },
-  label: {color: colors.onBright, fontSize: 13, paddingHorizontal: space.sm},
+  label: {color: colors.onBright, fontSize: 12},
   large: {fontSize: 18},
 });
 

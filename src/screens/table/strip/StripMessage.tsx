@@ -2,7 +2,8 @@ import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {useStores} from '../../../state/hooks';
 import {colors, common, radius, space, type} from '../../../theme';
-import FittedText from '../FittedText';
+import {useAnnouncement} from '../../../touch/screenReader';
+import FittedText from '../../../components/FittedText';
 
 export interface Message {
   text: string;
@@ -17,6 +18,7 @@ interface StripMessageProps {
 /** Says what Undo or Redo did, and otherwise whether saving is failing. */
 const StripMessage = ({width, message}: StripMessageProps) => {
   const saved = useStore(useStores().storage, state => state.saved);
+  useAnnouncement(saved ? undefined : 'Not saved');
   const roomy = width > 220;
   const size = [type.centred, roomy ? styles.large : styles.small];
   return (
@@ -34,10 +36,7 @@ const StripMessage = ({width, message}: StripMessageProps) => {
         </>
       ) : (
         !saved && (
-          <View
-            role="alert"
-            aria-live="polite"
-            style={[common.centre, styles.unsaved]}>
+          <View role="alert" style={[common.centre, styles.unsaved]}>
             <FittedText style={styles.unsavedText}>Not saved</FittedText>
           </View>
         )
@@ -53,7 +52,7 @@ const styles = StyleSheet.create({
   who: {color: colors.textMuted},
   unsaved: {
     alignSelf: 'center',
-    padding: space.sm,
+    padding: space.xs,
     borderRadius: radius.control,
     backgroundColor: colors.amber,
   },

@@ -1,0 +1,77 @@
+import {isSameGauge, lifeOf, readGauge} from './gauges';
+import {resolveHit} from './hits';
+import type {Push} from './hits';
+import type {Effect, Gauge, Move} from './moves';
+import type {Tallies} from './types';
+
+const life = (playerId: string, by: number): Push => ({
+  gauge: lifeOf(playerId),
+  by,
+});
+
+const pushesOf = (tallies: Tallies, move: Move): Push[] => {
+  switch (move.type) {
+    case 'life':
+    case 'poison':
+    case 'experience':
+    case 'storm': {
+      const gauge = {type: move.type, playerId: move.playerId};
+      const from = move.mode === 'set' ? readGauge(tallies, gauge) : 0;
+      return [{gauge, by: move.amount - from}];
+    }
+    case 'commander':
+      return resolveHit(tallies, move).pushes;
+    case 'eachOpponent':
+      return move.victimIds.map(id => life(id, -move.amount));
+    case 'drain': {
+      const times = move.gain === 'total' ? move.victimIds.length : 1;
+      return pushesOf(tallies, {...move, type: 'eachOpponent'}).concat(
+        life(move.playerId, move.amount * times),
+      );
+    }
+    case 'double':
+      return [life(move.playerId, tallies[move.playerId].life)];
+    case 'halve': {
+      // The loss rounds up, and half of a negative total is no loss (CR 107.1b).
+      const loss = Math.ceil(Math.max(0, tallies[move.playerId].life) / 2);
+      return [life(move.playerId, -loss)];
+    }
+    case 'swap': {
+      const {playerId, otherPlayerId} = move;
+      const gap = tallies[otherPlayerId].life - tallies[playerId].life;
+      return [life(playerId, gap), life(otherPlayerId, -gap)];
+    }
+    default:
+      return [];
+  }
+};
+
+/** Whose numbers a move changes, and by how much. Only life goes below 0. */
+export const effectsOf = (tallies: Tallies, move: Move): Effect[] => {
+  const effects: Effect[] = [];
+  for (const {gauge, by} of pushesOf(tallies, move)) {
+    const known = by && effectOn(effects, gauge);
+    if (known) {
+      known.after += by;
+    } else if (by) {
+      const before = readGauge(tallies, gauge);
+      effects.push({gauge, before, after: before + by});
+    }
+  }
+  return effects
+    .map(effect =>
+      effect.after < 0 && effect.gauge.type !== 'life'
+        ? {...effect, after: 0}
+        : effect,
+    )
+    .filter(({before, after}) => after !== before);
+};
+
+const effectOn = (effects: Effect[], gauge: Gauge): Effect | undefined =>
+  effects.find(effect => isSameGauge(effect.gauge, gauge));
+
+/** How far these effects move a gauge. */
+export const shiftOf = (effects: Effect[], gauge: Gauge): number => {
+  const effect = effectOn(effects, gauge);
+  return effect ? effect.after - effect.before : 0;
+};

@@ -1,0 +1,23 @@
+import {rollDice} from '../../../game/dice';
+import {usePlayers, useStores} from '../../../state/hooks';
+import {announce} from '../../../touch/screenReader';
+import {useOverlays} from '../overlays';
+
+/** Marks a random seat, until someone's numbers change. */
+export const usePickFirstPlayer = (): (() => void) => {
+  const {device, games, tick} = useStores();
+  const overlays = useOverlays();
+  const players = usePlayers();
+  return () => {
+    const [roll] = rollDice(players.length, 1, device.randomBytes);
+    overlays.setState({menu: undefined, firstSeat: roll - 1});
+    tick();
+    announce(`${players[roll - 1].name} goes first`);
+    const stop = games.subscribe(({session}, was) => {
+      if (session?.tallies !== was.session?.tallies) {
+        stop();
+        overlays.setState({firstSeat: undefined});
+      }
+    });
+  };
+};

@@ -1,0 +1,63 @@
+import {StyleSheet, View} from 'react-native';
+import Pips from '../../../components/Pips';
+import {LETHAL_COMMANDER_DAMAGE, isNearLethal} from '../../../game/elimination';
+import type {Size} from '../../../geometry';
+import {colors} from '../../../theme';
+import Count from './Count';
+import {panelStyles} from './panelStyles';
+
+interface TileCountProps extends Size {
+  count: number;
+  pips: number;
+  testID: string;
+}
+
+/** One commander's damage, over a bar that fills toward 21. */
+const TileCount = ({count, pips, width, height, testID}: TileCountProps) => {
+  const warning = isNearLethal('commander', count);
+  const ink = warning ? colors.onBright : colors.onPlayer;
+  const bar = height > 24 ? height / 9 : 2;
+  return (
+    <View
+      style={[
+        styles.count,
+        {height, paddingBottom: bar / 2},
+        count > 0 && styles.hit,
+        warning && panelStyles.warning,
+      ]}>
+      {pips > 0 && (
+        <View style={styles.pips}>
+          <Pips count={pips} size={3} color={ink} />
+        </View>
+      )}
+      <Count
+        testID={testID}
+        value={count}
+        warning={warning}
+        width={width - (pips ? 10 : 4)}
+        height={Math.min(height - bar - 2, 12 + height * 0.32)}
+      />
+      {count > 0 && (
+        <View
+          style={[
+            styles.bar,
+            {
+              width: width * Math.min(1, count / LETHAL_COMMANDER_DAMAGE),
+              height: bar,
+              backgroundColor: ink,
+            },
+          ]}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  count: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center'},
+  hit: {backgroundColor: colors.ground},
+  pips: {marginRight: 3},
+  bar: {position: 'absolute', left: 0, bottom: 0},
+});
+
+export default TileCount;

@@ -1,0 +1,62 @@
+import {commandersOf} from '../game/commanders';
+import type {Commander} from '../game/moves';
+import type {Player} from '../game/types';
+import {commanderName, shortLabels} from './names';
+
+/** A commander, as it is shown. */
+export interface Attacker {
+  commander: Commander;
+  owner: Player;
+  /** For a sentence: "Tymna the Weaver", or "Sam’s second commander". */
+  name: string;
+  /** For a tight place, from the longest to the shortest: "Tymna the Weaver", "Tymna", "T". */
+  labels: string[];
+  /** The same for its owner. */
+  ownerLabels: string[];
+  /** One or two for partners that share a label; otherwise none. */
+  pips: number;
+}
+
+const firstWord = (name: string): string => name.split(/[ ,]/)[0] || name;
+
+const labelsOf = (names: string[]): string[][] => {
+  const words = names.map(firstWord);
+  return shortLabels(names).map((short, index) => {
+    const [name, word] = [names[index], words[index]];
+    const isWordShared = names.some(
+      (other, place) => other !== name && words[place] === word,
+    );
+    return isWordShared ? [name, short] : [name, word, short];
+  });
+};
+
+/** Each player's commanders, by seat. */
+export const attackersOf = (
+  players: readonly Player[],
+  partners: readonly boolean[],
+): Attacker[][] => {
+  const all = players.flatMap(owner =>
+    commandersOf(owner.id, partners[owner.seat]).map(commander => ({
+      commander,
+      owner,
+      label: owner.commanders?.[commander.commanderIndex] || owner.name,
+    })),
+  );
+  const labels = labelsOf(all.map(({label}) => label));
+  const ownerLabels = labelsOf(players.map(({name}) => name));
+  const attackers = all.map(({commander, owner, label}, index): Attacker => {
+    const hasTwin = all.some(
+      (other, place) =>
+        place !== index && other.owner === owner && other.label === label,
+    );
+    return {
+      commander,
+      owner,
+      name: commanderName(players, commander),
+      labels: labels[index],
+      ownerLabels: ownerLabels[owner.seat],
+      pips: hasTwin ? commander.commanderIndex + 1 : 0,
+    };
+  });
+  return players.map(player => attackers.filter(({owner}) => owner === player));
+};
