@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import {playersIn} from '../game/moves';
 import type {Game, GameSummary} from '../game/types';
-import {HeaderSchema, PageSchema} from './gameSchemas';
+import {Format1Event} from './games/format1';
+import {EventSchema, HeaderSchema} from './gameSchemas';
 import {decodeRecord} from './storage/records';
 import type {Decoded} from './storage/records';
 import type {Saver} from './storage/saver';
@@ -69,7 +70,11 @@ export const createGameArchive = (saver: Saver): GameArchive => {
       );
       const log = [];
       for (const text of texts) {
-        const page = decodeRecord(PageSchema, text);
+        const page = decodeRecord(
+          v.array(EventSchema),
+          text,
+          v.array(Format1Event),
+        );
         if (page.problem) {
           return page;
         }

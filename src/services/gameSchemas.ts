@@ -1,12 +1,25 @@
 import * as v from 'valibot';
-import {COMMANDER_INDEXES, COUNTERS, DRAIN_GAINS, FLAGS} from '../game/moves';
+import {DRAIN_GAINS} from '../game/moves';
 import {MAX_PLAYERS} from '../game/setup';
 import {FORMATS, RESULTS} from '../game/types';
-
-const text = v.string();
-const integer = v.pipe(v.number(), v.integer());
-const count = v.pipe(v.number(), v.integer(), v.minValue(0));
-const flag = v.optional(v.boolean());
+import type {GameEvent, GameSummary, Profile} from '../game/types';
+import type {Fits, Shape} from '../types/schema';
+import {
+  byType,
+  cell,
+  commander,
+  count,
+  eventId,
+  flag,
+  flagChange,
+  integer,
+  plainGauge,
+  reset,
+  roll,
+  stamp,
+  text,
+  time,
+} from './games/fields';
 
 export const ProfileSchema = v.object({
   name: text,
@@ -25,15 +38,18 @@ const HeaderFields = v.object({
   startingLife: count,
   layout: text,
   status: v.picklist(['active', 'finished']),
-  createdAt: integer,
-  endedAt: v.optional(integer),
+  createdAt: time,
+  endedAt: v.optional(time),
   result: v.optional(v.picklist(RESULTS)),
   winnerPlayerId: v.optional(text),
   players: v.pipe(
     v.array(v.object({...ProfileSchema.entries, id: text, seat: count})),
     v.minLength(1),
     v.maxLength(MAX_PLAYERS),
-    v.everyItem((player, index) => player.seat === index),
+    v.everyItem(
+      ({id, seat, name}, index) =>
+        seat === index && id === `p${seat + 1}` && name.trim() !== '',
+    ),
   ),
   // Far more than any game reaches; it keeps a damaged count from exhausting memory.
   pageCount: v.pipe(count, v.maxValue(100_000)),
@@ -47,16 +63,10 @@ export const HeaderSchema = v.pipe(
   ),
 );
 
-const commander = {
-  sourcePlayerId: text,
-  commanderIndex: v.picklist(COMMANDER_INDEXES),
-};
-const cell = {type: v.literal('commander'), playerId: text, ...commander};
-const plainGauge = {type: v.picklist(['life', ...COUNTERS]), playerId: text};
 const keywords = {lifelink: flag, infect: flag, toxic: v.optional(count)};
 const groupLoss = {playerId: text, amount: count, victimIds: v.array(text)};
 
-const ChangeSchema = v.variant('type', [
+const CHANGES = [
   v.object({...plainGauge, mode: v.picklist(['add', 'set']), amount: integer}),
   v.object({
     ...cell,
@@ -74,43 +84,45 @@ const ChangeSchema = v.variant('type', [
   }),
   v.object({type: v.picklist(['double', 'halve']), playerId: text}),
   v.object({type: v.literal('swap'), playerId: text, otherPlayerId: text}),
-  v.object({type: v.picklist(FLAGS), playerId: text, on: v.boolean()}),
-]);
+  v.object(flagChange),
+];
 
-const MoveSchema = v.variant('type', [
-  ...ChangeSchema.options,
+const MoveSchema = byType([
+  ...CHANGES,
   v.object({
     type: v.literal('correction'),
-    eventId: v.pipe(text, v.digits()),
-    change: v.optional(ChangeSchema),
+    eventId,
+    change: v.optional(byType(CHANGES)),
   }),
   v.object({
     type: v.literal('keywords'),
     ...commander,
     keywords: v.object(keywords),
   }),
-  v.object({
-    type: v.literal('dice'),
-    playerId: v.optional(text),
-    diceSides: count,
-    diceResults: v.array(count),
-  }),
-  v.object({type: v.literal('reset')}),
+  v.object(roll),
+  v.object(reset),
 ]);
 
 const EffectSchema = v.object({
-  gauge: v.variant('type', [v.object(plainGauge), v.object(cell)]),
+  gauge: byType([v.object(plainGauge), v.object(cell)]),
   before: integer,
   after: integer,
 });
 
-export const PageSchema = v.array(
-  v.object({
-    id: v.pipe(text, v.digits()),
-    at: v.number(),
-    move: MoveSchema,
-    undone: v.boolean(),
-    undoneEffects: v.optional(v.array(EffectSchema)),
-    redoable: flag,
-  }),
-);
+export const EventSchema = v.object({
+  ...stamp,
+  move: MoveSchema,
+  undoneEffects: v.optional(v.array(EffectSchema)),
+});
+
+type Played = Shape<[Profile, GameSummary & {pageCount: number}, GameEvent]>;
+type Stored = Shape<
+  [
+    v.InferOutput<typeof ProfileSchema>,
+    v.InferOutput<typeof HeaderSchema>,
+    v.InferOutput<typeof EventSchema>,
+  ]
+>;
+
+/** Compiles only while the game's types and these schemas agree: a schema drops any field that it lacks. */
+export type Agreement = [Fits<Played, Stored>, Fits<Stored, Played>];

@@ -9,8 +9,8 @@ test('format 1 opens whole', async () => {
     fakeDevice({gameStorage: memoryStorage(FORMAT_1)}),
   );
   await load();
-  const {game, table} = games.getState().session;
-  expect(table).toMatchObject({
+  const {game, tallies} = games.getState().session;
+  expect(tallies).toMatchObject({
     p1: {
       life: 30,
       poison: 1,
@@ -38,7 +38,7 @@ test('format 1 opens whole', async () => {
     status: 'finished',
     winnerPlayerId: 'p2',
   });
-  games.dispatch({kind: 'redo'});
-  expect(games.getState().session.table.p1.life).toBe(35);
+  games.dispatch({type: 'redo'});
+  expect(games.getState().session.tallies.p1.life).toBe(35);
   await suspend();
 });

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import type {Schema} from '../../types/schema';
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 export type RecordProblem = 'damaged' | 'newer';
 
@@ -17,17 +17,20 @@ const Envelope = v.pipe(
 export const encodeRecord = (data: unknown): string =>
   JSON.stringify({version: FORMAT_VERSION, data});
 
+/** `format1` reads a record of that format as today's value, so upgrading writes nothing. */
 export const decodeRecord = <T>(
   schema: Schema<T>,
   text: string | null,
+  format1: Schema<T> = schema,
 ): Decoded<T> => {
   const envelope = v.safeParse(Envelope, text);
   if (!envelope.success) {
     return {problem: 'damaged'};
   }
-  if (envelope.output.version > FORMAT_VERSION) {
+  const {version, data} = envelope.output;
+  if (version > FORMAT_VERSION) {
     return {problem: 'newer'};
   }
-  const data = v.safeParse(schema, envelope.output.data);
-  return data.success ? {value: data.output} : {problem: 'damaged'};
+  const parsed = v.safeParse(version === 1 ? format1 : schema, data);
+  return parsed.success ? {value: parsed.output} : {problem: 'damaged'};
 };
