@@ -26,10 +26,16 @@ const openSearch = async (cards = SAMPLE_CARDS) => {
   await activate('home-search');
   return device;
 };
+const openPlayerTab = () => activate('open-sheet-0', 'sheet-tab-player');
+const openToPick = async query => {
+  await activate('choose-artwork');
+  await search(query);
+  await activate('card-result');
+};
 const pickArtwork = async () => {
-  await activate('open-sheet-0', 'sheet-tab-player', 'choose-artwork');
-  await search('kettle');
-  await activate('card-result', 'use-as-background');
+  await openPlayerTab();
+  await openToPick('kettle');
+  await activate('use-as-background');
 };
 const pictures = () => screen.UNSAFE_queryAllByType('CachedImage');
 const listed = () =>
@@ -228,6 +234,46 @@ test('artwork is credited, can be removed, and falls back to the colour', async 
     0,
     null,
   ]);
+});
+
+test('choosing artwork names a commander only when asked to', async () => {
+  const namesAfter = async (...taps) => {
+    await activate(...taps);
+    await openPlayerTab();
+    return screen
+      .getAllByTestId(/^commander-name-\d$/)
+      .map(({props}) => props.value);
+  };
+  await startGame();
+  await openPlayerTab();
+  await openToPick('marrow');
+  expect(await namesAfter('use-as-background')).toEqual(['']);
+  expect(screen.getByTestId('commander-from-art')).toHaveTextContent(
+    /Marrow Duchess/,
+  );
+  await openToPick('ember');
+  expect(await namesAfter('name-commander', 'use-as-background')).toEqual([
+    'Ember, Left Hand',
+  ]);
+  await activate('partner-switch');
+  await openToPick('lamplighter');
+  expect(
+    await namesAfter(
+      'name-commander',
+      screen.getByRole('button', {name: 'Use this side’s artwork'}),
+    ),
+  ).toEqual(['Ember, Left Hand', 'Beacon Warden']);
+  await openToPick('marrow');
+  expect(screen.getByText('In place of Ember, Left Hand')).toBeOnTheScreen();
+});
+
+test('outside Commander, choosing artwork offers no name', async () => {
+  await renderApp();
+  await activate('home-new-game', 'setup-format-modern', 'setup-start');
+  await openPlayerTab();
+  await openToPick('marrow');
+  expect(screen.getByTestId('use-as-background')).toBeOnTheScreen();
+  expect(screen.queryByTestId('name-commander')).toBeNull();
 });
 
 test('a picture that failed is tried again when the connection returns, and artwork also when chosen again', async () => {

@@ -1,6 +1,7 @@
-import {Fragment} from 'react';
+import {Fragment, useState} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {useStore} from 'zustand';
 import Button from '../../components/Button';
 import Footer from '../../components/Footer';
 import Section from '../../components/Section';
@@ -8,22 +9,29 @@ import List from '../../components/List';
 import Loading from '../../components/Loading';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
-import WaitingNotice from './WaitingNotice';
+import {nextUnnamedCommander, withCommanderName} from '../../game/players';
+import type {Player} from '../../game/types';
 import type {RouteProps} from '../../navigation/routes';
 import {useCard} from '../../state/cards';
 import {useStores} from '../../state/hooks';
 import {common, space, type} from '../../theme';
 import type {CardFace} from '../../types/card';
 import CardPicture from './CardPicture';
+import CommanderOffer from './CommanderOffer';
 import FaceText from './FaceText';
 import Legalities from './Legalities';
 import LookUpFailure from './LookUpFailure';
 import Rulings from './Rulings';
+import WaitingNotice from './WaitingNotice';
 
 const CardScreen = ({navigation, route}: RouteProps<'Card'>) => {
   const {ref, pickFor} = route.params;
   const {games, cards} = useStores();
   const {data: card, error, refetch} = useCard(ref);
+  const picker = useStore(games, ({session}) =>
+    session?.game.players.find(({id}) => id === pickFor),
+  );
+  const [isCommander, setIsCommander] = useState(false);
   const pictureWidth = Math.min(
     340,
     Math.round(useSafeAreaFrame().width * 0.78),
@@ -41,11 +49,18 @@ const CardScreen = ({navigation, route}: RouteProps<'Card'>) => {
     );
   }
 
-  const pick = (playerId: string, {imageArtCrop, artist}: CardFace) => {
+  const pick = (player: Player, {name, imageArtCrop, artist}: CardFace) => {
     games.dispatch({
       type: 'profile',
-      playerId,
-      changes: {artCardId: card.id, artUrl: imageArtCrop, artist},
+      playerId: player.id,
+      changes: {
+        artCardId: card.id,
+        artUrl: imageArtCrop,
+        artist,
+        artName: name,
+        ...(isCommander &&
+          withCommanderName(player, nextUnnamedCommander(player), name)),
+      },
     });
     cards.artwork.setState({chosen: imageArtCrop});
     navigation.popTo('Table');
@@ -60,10 +75,10 @@ const CardScreen = ({navigation, route}: RouteProps<'Card'>) => {
             <CardPicture uri={face.imageNormal} width={pictureWidth} />
           )}
           <FaceText face={face} />
-          {!!pickFor && face !== front && !!face.imageArtCrop && (
+          {picker && face !== front && !!face.imageArtCrop && (
             <Button
               label="Use this side’s artwork"
-              onPress={() => pick(pickFor, face)}
+              onPress={() => pick(picker, face)}
             />
           )}
         </Fragment>
@@ -98,8 +113,16 @@ const CardScreen = ({navigation, route}: RouteProps<'Card'>) => {
           />
         )}
       />
-      {!!pickFor && (
+      {picker && (
         <Footer>
+          {!!front.imageArtCrop && (
+            <CommanderOffer
+              player={picker}
+              name={front.name}
+              value={isCommander}
+              onChange={setIsCommander}
+            />
+          )}
           <Button
             testID="use-as-background"
             tone="primary"
@@ -110,7 +133,7 @@ const CardScreen = ({navigation, route}: RouteProps<'Card'>) => {
                 : 'This card has no artwork'
             }
             disabled={!front.imageArtCrop}
-            onPress={() => pick(pickFor, front)}
+            onPress={() => pick(picker, front)}
           />
         </Footer>
       )}
