@@ -1,7 +1,7 @@
 import {v4 as uuid} from 'uuid';
 import {createStore} from 'zustand';
 import type {StoreApi} from 'zustand';
-import {offeredOutcome} from '../game/elimination';
+import {outcomeIfLeft} from '../game/leaving';
 import {play} from '../game/play';
 import type {Action} from '../game/play';
 import {createGame} from '../game/setup';
@@ -67,12 +67,10 @@ export const createGameStore = (
     start(setup, current = 'finish') {
       const {session} = store.getState();
       if (session?.game.status === 'active') {
+        const outcome = outcomeIfLeft(session);
         // Finished first either way, so a removal that fails leaves a past game, not a second active one.
-        dispatch({
-          type: 'finish',
-          outcome: offeredOutcome(session) ?? {result: 'none'},
-        });
-        if (current === 'discard') {
+        dispatch({type: 'finish', outcome: outcome ?? {result: 'none'}});
+        if (current === 'discard' || !outcome) {
           archive.remove(gameKey(session.game)).catch(() => {});
         }
       }

@@ -2,8 +2,9 @@ import {createStore} from 'zustand';
 import type {StoreApi} from 'zustand';
 import {createGameArchive} from '../services/gameArchive';
 import type {GameArchive} from '../services/gameArchive';
-import {DEFAULT_GROUP, GroupSchema, groupAfter} from '../services/group';
-import type {Group} from '../services/group';
+import {groupAfter} from '../services/group/follow';
+import {DEFAULT_GROUP, GroupSchema} from '../services/group/schema';
+import type {Group} from '../services/group/schema';
 import {DEFAULT_SETTINGS, SettingsSchema} from '../services/settings';
 import type {Settings} from '../services/settings';
 import type {RecordProblem} from '../services/storage/records';
@@ -63,7 +64,9 @@ export const createStores = (device: Device): Stores => {
       session.game.players !== was.session?.game.players &&
       storage.getState().phase === 'ready'
     ) {
-      group.update(groupAfter(group.getState(), session.game));
+      group.update(
+        groupAfter(group.getState(), session.game, was.session?.game),
+      );
     }
   });
 

@@ -2,39 +2,63 @@ import {useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 import type {ScrollView} from 'react-native';
 import Button from '../../components/Button';
-import Dialog from '../../components/Dialog';
 import Field from '../../components/Field';
 import Footer from '../../components/Footer';
 import FormatChoices from '../../components/FormatChoices';
 import Section from '../../components/Section';
 import Page from '../../components/Page';
 import Screen from '../../components/Screen';
-import {findLayout} from '../../seating/layouts';
 import {
   FORMAT_LIFE,
   MAX_STARTING_LIFE,
   parseStartingLife,
 } from '../../game/setup';
-import type {Format} from '../../game/types';
+import type {Format, Session} from '../../game/types';
 import type {RouteProps} from '../../navigation/routes';
 import {useBackAction} from '../../navigation/useBackAction';
+import {groupOf} from '../../services/group/follow';
+import type {Group} from '../../services/group/schema';
 import {activeGame} from '../../state/gameStore';
 import {useStores} from '../../state/hooks';
+import {startGame} from '../../state/startGame';
+import ActiveGameDialog from './ActiveGameDialog';
 import SeatOptions from './SeatOptions';
 
-const SetupScreen = ({navigation}: RouteProps<'Setup'>) => {
-  const {games, group, settings} = useStores();
-  const lifeFor = (format: Format) =>
+const SetupScreen = ({navigation, route: {params}}: RouteProps<'Setup'>) => {
+  const stores = useStores();
+  const {games, settings} = stores;
+  const [group, setGroup] = useState(() => {
+    const {session} = games.getState();
+    const saved = stores.group.getState();
+    return params && session ? groupOf(saved, session.game) : saved;
+  });
+  const [format, setFormat] = useState(
+    params?.format ?? settings.getState().defaultFormat,
+  );
+  const [customLife, setCustomLife] = useState(
+    params && params.startingLife !== FORMAT_LIFE[params.format]
+      ? String(params.startingLife)
+      : '',
+  );
+  const lifeFor = (option: Format) =>
     String(
-      format === 'custom' ? group.getState().customLife : FORMAT_LIFE[format],
+      option === 'custom'
+        ? customLife || group.customLife
+        : FORMAT_LIFE[option],
     );
-  const [format, setFormat] = useState(settings.getState().defaultFormat);
-  const [life, setLife] = useState(lifeFor(format));
-  const [asking, setAsking] = useState(false);
+  const [life, setLife] = useState(customLife || lifeFor(format));
+  const [askingAbout, setAskingAbout] = useState<Session>();
   const page = useRef<ScrollView>(null);
   const startingLife = parseStartingLife(life);
 
-  useBackAction(asking, () => setAsking(false));
+  const stopAsking = () => setAskingAbout(undefined);
+  useBackAction(!!askingAbout, stopAsking);
+
+  // Saved at once, so that leaving the screen loses nothing.
+  const arrange = (arranged: Group) => {
+    setGroup(arranged);
+    stores.group.update(arranged);
+  };
 
   const start = (current?: 'finish' | 'discard') => {
     // A second tap can land while the screen is on its way out.
@@ -45,44 +69,23 @@ const SetupScreen = ({navigation}: RouteProps<'Setup'>) => {
     if (startingLife === undefined) {
       page.current?.scrollTo({y: 0});
     } else if (activeGame(games.getState()) && !current) {
-      setAsking(true);
+      setAskingAbout(games.getState().session);
     } else {
-      const {playerCount, layout, profiles} = group.getState();
-      games.start(
-        {
-          format,
-          startingLife,
-          layout: findLayout(playerCount, layout).id,
-          players: profiles.slice(0, playerCount),
-        },
-        current,
-      );
+      startGame(stores, group, {format, startingLife}, current);
       navigation.replace('Table');
     }
   };
 
-  const question = (
-    <Dialog
-      title="A game is still going"
-      message="Finish it to keep it among your past games, or discard it for good."
-      onCancel={() => setAsking(false)}>
-      <Button
-        testID="confirm-yes"
-        tone="primary"
-        label="Finish it and start"
-        onPress={() => start('finish')}
-      />
-      <Button
-        testID="confirm-discard"
-        tone="danger"
-        label="Discard it and start"
-        onPress={() => start('discard')}
-      />
-    </Dialog>
+  const question = askingAbout && (
+    <ActiveGameDialog
+      session={askingAbout}
+      onAnswer={start}
+      onCancel={stopAsking}
+    />
   );
 
   return (
-    <Screen dialog={asking && question}>
+    <Screen dialog={question}>
       <Page ref={page}>
         <Section label="Format">
           <FormatChoices
@@ -101,7 +104,10 @@ const SetupScreen = ({navigation}: RouteProps<'Setup'>) => {
             inputMode="numeric"
             selectTextOnFocus
             value={life}
-            onChangeText={setLife}
+            onChangeText={typed => {
+              setLife(typed);
+              setCustomLife(typed);
+            }}
             error={
               startingLife === undefined
                 ? `Enter a whole number from 1 to ${MAX_STARTING_LIFE}.`
@@ -109,7 +115,7 @@ const SetupScreen = ({navigation}: RouteProps<'Setup'>) => {
             }
           />
         </Section>
-        <SeatOptions />
+        <SeatOptions group={group} onChange={arrange} />
       </Page>
       <Footer>
         <Button
