@@ -3,6 +3,7 @@ import {colors, common, radius, space, type} from '../theme';
 import Icon from './Icon';
 import type {IconName} from './Icon';
 import Label from './Label';
+import {useScale} from './scale';
 import Tappable from './Tappable';
 import type {TappableProps} from './Tappable';
 
@@ -30,7 +31,12 @@ const Button = ({
     <Tappable
       aria-label={label}
       {...props}
-      style={[common.row, styles.button, {backgroundColor}, style]}>
+      style={[
+        common.row,
+        styles.button,
+        {backgroundColor, minHeight: 48 * useScale()},
+        style,
+      ]}>
       {icon && <Icon name={icon} size={20} color={color} />}
       <Label style={[type.strong, type.centred, common.shrink, {color}]}>
         {label}
@@ -41,7 +47,6 @@ const Button = ({
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 48,
     justifyContent: 'center',
     paddingHorizontal: space.md,
     paddingVertical: space.xs,

@@ -75,7 +75,7 @@ const Dialog = ({
 
 const styles = StyleSheet.create({
   dialog: {
-    width: '90%',
+    width: '95%',
     maxWidth: 360,
     flexShrink: 1,
     marginVertical: space.sm,

@@ -3,6 +3,7 @@ import {Platform, StyleSheet, Text, TextInput, View} from 'react-native';
 import type {TextInputProps} from 'react-native';
 import {colors, radius, space, type} from '../theme';
 import {useAnnouncement} from '../touch/screenReader';
+import {useScale} from './scale';
 
 export interface FieldProps extends TextInputProps {
   label: string;
@@ -21,6 +22,7 @@ const Field = ({
   ...props
 }: FieldProps) => {
   const input = useRef<TextInput>(null);
+  const scale = useScale();
   useAnnouncement(error);
   return (
     <View style={styles.field}>
@@ -39,7 +41,13 @@ const Field = ({
           onFocus?.(event);
         }}
         {...props}
-        style={[type.body, styles.input, !!error && styles.invalid, style]}
+        style={[
+          type.body,
+          styles.input,
+          {minHeight: 48 * scale, fontSize: type.body.fontSize * scale},
+          !!error && styles.invalid,
+          style,
+        ]}
       />
       {!!error && (
         <Text role="alert" style={type.error}>
@@ -54,7 +62,6 @@ const styles = StyleSheet.create({
   // The error stands above, where the keyboard cannot cover it.
   field: {flexDirection: 'column-reverse', gap: space.xs},
   input: {
-    minHeight: 48,
     paddingHorizontal: space.md,
     borderRadius: radius.control,
     borderWidth: 1,

@@ -10,7 +10,7 @@ interface PipsProps {
 /** One dot or two, which tell partner commanders apart. */
 const Pips = ({count, size = 4, color = colors.onPlayer}: PipsProps) =>
   count > 0 ? (
-    <View style={{gap: size / 2}}>
+    <View style={[styles.row, {gap: size / 3}]}>
       {Array.from({length: count}, (_, index) => (
         <View
           key={index}
@@ -24,6 +24,7 @@ const Pips = ({count, size = 4, color = colors.onPlayer}: PipsProps) =>
   ) : null;
 
 const styles = StyleSheet.create({
+  row: {flexDirection: 'row'},
   pip: {borderRadius: radius.round},
 });
 

@@ -10,7 +10,7 @@ interface SheetBodyProps {
   children: ReactNode;
 }
 
-export const SHEET_PADDING = 6;
+export const SHEET_PADDING = space.xs;
 const FADE = [`${colors.surface}00`, colors.surface, colors.surface];
 
 /** Scrolls, and fades out at its foot while there is more below. */

@@ -16,8 +16,8 @@ export interface Seating {
 
 const STRIP = 44;
 export const GUTTER = 4;
-/** Two halves of 65. */
-const LEAST_END_DEPTH = 130;
+/** Three rows of controls. */
+const LEAST_END_DEPTH = 132;
 /** Three buttons with a message on each side. */
 const USUAL_STRIP_LENGTH = 308;
 /** Three buttons, and the offer to declare a winner. */

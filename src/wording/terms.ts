@@ -20,7 +20,7 @@ export const FORMAT_NAMES: Record<Format, string> = {
 };
 
 export const COUNTER_LOOKS: Record<Counter, {name: string; icon: IconName}> = {
-  poison: {name: 'Poison', icon: 'bottle-tonic-skull'},
+  poison: {name: 'Poison', icon: 'skull-crossbones'},
   experience: {name: 'Experience', icon: 'star-four-points'},
   storm: {name: 'Storm', icon: 'lightning-bolt'},
 };
@@ -40,8 +40,10 @@ export const PROBLEM_DETAILS: Record<RecordProblem, string> = {
 
 export const NEEDS_CONNECTION = 'Search needs a connection';
 
-export const artCredit = ({artist}: Profile): string =>
-  `${artist ? `Art: ${artist}` : 'Art'} © Wizards of the Coast`;
+export const artCredit = ({artist}: Profile, short = false): string =>
+  short
+    ? `${artist ?? 'Art'} © WotC`
+    : `${artist ? `Art: ${artist}` : 'Art'} © Wizards of the Coast`;
 
 const DISPLAY_CAP = 9999;
 

@@ -44,7 +44,7 @@ const PadTitle = ({draft, attacker, width, fontSize}: PadTitleProps) => {
         </View>
       )}
       <FittedText numberOfLines={1} style={[common.shrink, size]}>
-        {attacker ? ` ${title}` : title}
+        {attacker ? `\u00A0${title}` : title}
       </FittedText>
     </View>
   );
@@ -52,7 +52,12 @@ const PadTitle = ({draft, attacker, width, fontSize}: PadTitleProps) => {
 
 const styles = StyleSheet.create({
   line: {flexDirection: 'row', alignItems: 'center'},
-  attacker: {gap: 3, paddingHorizontal: space.xs, borderRadius: space.xs},
+  attacker: {
+    gap: 3,
+    marginRight: 1,
+    paddingHorizontal: space.xs,
+    borderRadius: space.xs,
+  },
 });
 
 export default PadTitle;

@@ -12,7 +12,7 @@ interface PartnerChoiceProps {
   testID: string;
 }
 
-const ORDINALS = ['First commander', 'Second commander'];
+const ORDINALS = ['The first', 'The second'];
 
 export const WHICH_PARTNER = 'With which commander?';
 
@@ -23,11 +23,13 @@ const PartnerChoice = ({
   testID,
 }: PartnerChoiceProps) => (
   <View style={styles.choices}>
-    {partners.map(({commander, owner, labels: [label]}, index) => (
+    {partners.map(({commander, owner, labels}, index) => (
       <PlayerButton
         key={index}
         testID={`${testID}-${index}`}
-        label={label === owner.name ? ORDINALS[index] : label}
+        label={
+          labels[0] === owner.name ? ORDINALS[index] : labels[labels.length - 2]
+        }
         color={owner.color}
         pips={index + 1}
         onPress={() =>

@@ -71,7 +71,7 @@ const CorrectionDialog = ({entry, onAsk, onClose}: CorrectionDialogProps) => {
               <PlayerButton
                 key={commanderKey(commander)}
                 testID={`event-source-${owner.seat}-${commander.commanderIndex}`}
-                label={labels[0]}
+                label={labels[labels.length - 2]}
                 aria-label={name}
                 color={owner.color}
                 pips={pips}

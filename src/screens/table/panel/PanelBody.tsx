@@ -9,12 +9,12 @@ import {useSession} from '../../../state/hooks';
 import {colors, radius} from '../../../theme';
 import HoldArea from '../../../touch/HoldArea';
 import type {Attacker} from '../../../wording/attackers';
-import {artCredit} from '../../../wording/terms';
 import {useGaugeSteps} from '../useGaugeSteps';
 import Artwork from './Artwork';
 import {planControls} from './controlPlan';
 import LoseButton from './LoseButton';
 import OutVeil from './OutVeil';
+import PanelEdge from './PanelEdge';
 import PanelFace from './PanelFace';
 import SheetButton from './SheetButton';
 import Tiles from './Tiles';
@@ -51,6 +51,8 @@ const PanelBody = ({
     width: size.width,
     height: size.height / 2,
   } as const;
+  // Over artwork, the buttons show the player's colour.
+  const tint = art && {backgroundColor: color};
   const tiles = {player, playingIds, onAsk: ask};
   return (
     <>
@@ -70,12 +72,7 @@ const PanelBody = ({
         direction={-1}
         style={styles.lower}
       />
-      <PanelFace
-        player={player}
-        size={size}
-        main={plan.main}
-        credit={art && artCredit(player)}
-      />
+      <PanelFace player={player} size={size} controls={plan} onArt={!!art} />
       {plan.tiles && <Tiles {...tiles} {...plan.tiles} owners={opponents} />}
       {plan.own && (
         <Tiles {...tiles} area={plan.own} cells={[plan.own]} owners={own} />
@@ -83,9 +80,13 @@ const PanelBody = ({
       <SheetButton
         player={player}
         box={plan.sheet}
+        tint={tint}
         untiled={[...(plan.tiles ? [] : opponents), ...(plan.own ? [] : own)]}
       />
-      {plan.lose && <LoseButton player={player} box={plan.lose} onAsk={ask} />}
+      {plan.lose && (
+        <LoseButton player={player} box={plan.lose} tint={tint} onAsk={ask} />
+      )}
+      <PanelEdge player={player} />
     </>
   );
 };

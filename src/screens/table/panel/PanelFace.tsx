@@ -1,12 +1,14 @@
 import {StyleSheet, View} from 'react-native';
 import FittedText from '../../../components/FittedText';
-import {eliminationReason, isInDanger} from '../../../game/elimination';
+import {eliminationReason} from '../../../game/elimination';
 import type {Player} from '../../../game/types';
 import type {Box, Size} from '../../../geometry';
 import {useSession} from '../../../state/hooks';
-import {colors, common, radius, space} from '../../../theme';
+import {colors, common, space} from '../../../theme';
+import {artCredit} from '../../../wording/terms';
 import {fitText, fitWording} from '../../../wording/textFit';
 import {useOverlay} from '../overlays';
+import type {ControlPlan} from './controlPlan';
 import {placeFigures, planFace} from './facePlan';
 import FloatingDelta from './FloatingDelta';
 import LifeTotal from './LifeTotal';
@@ -16,33 +18,32 @@ import StatusLine from './StatusLine';
 interface PanelFaceProps {
   player: Player;
   size: Size;
-  main: Box;
-  credit?: string;
+  controls: ControlPlan;
+  onArt: boolean;
 }
 
 const LEAST_CREDIT = 5;
 
 /** The life total and its labels. It takes no touches, and a change of life alone does not redraw it. */
-const PanelFace = ({
-  player: {id, seat, name, color},
-  size,
-  main,
-  credit,
-}: PanelFaceProps) => {
+const PanelFace = ({player, size, controls, onArt}: PanelFaceProps) => {
+  const {id, seat, name, color} = player;
   const reason = useSession(({tallies}) => eliminationReason(tallies[id]));
-  const inDanger = useSession(({tallies}) => isInDanger(tallies[id]));
   const cantLose = useSession(({tallies}) => tallies[id].cantLose);
   const goesFirst = useOverlay(({firstSeat}) => firstSeat === seat);
   const waiting = useOverlay(({waitingSeat}) => waitingSeat === seat);
-  const plan = planFace(size, main, !!credit);
   const status =
     (waiting && 'waiting') ||
     (goesFirst && 'first') ||
     reason ||
     (cantLose && 'cantLose');
+  const plan = planFace(size, controls, {
+    hasCredit: onArt,
+    hasStatus: !!status,
+  });
+  const credit = artCredit(player, plan.credit.width < 150);
   const {fontSize} = fitWording(
     [name],
-    plan.name.width - (credit ? space.sm : 0),
+    plan.name.width - (onArt ? space.sm : 0),
     plan.name.height * 0.78,
   );
 
@@ -73,7 +74,7 @@ const PanelFace = ({
             lineHeight: plan.name.height,
             fontSize,
           },
-          !!credit && [styles.onArt, {backgroundColor: color}],
+          onArt && [styles.onArt, {backgroundColor: color}],
         ]}>
         {name}
       </FittedText>
@@ -87,7 +88,7 @@ const PanelFace = ({
       {mark('−', plan.minus)}
       <FloatingDelta testID={`delta-${seat}`} playerId={id} box={plan.delta} />
       {status && <StatusLine seat={seat} box={plan.status} status={status} />}
-      {!!credit && (
+      {onArt && (
         <FittedText
           testID={`credit-${seat}`}
           numberOfLines={1}
@@ -105,12 +106,6 @@ const PanelFace = ({
           {credit}
         </FittedText>
       )}
-      {(inDanger || goesFirst) && (
-        <View
-          testID={goesFirst ? undefined : `danger-${seat}`}
-          style={[common.overlay, styles.edge, goesFirst && styles.first]}
-        />
-      )}
     </View>
   );
 };
@@ -118,8 +113,6 @@ const PanelFace = ({
 const styles = StyleSheet.create({
   mark: {color: colors.faint},
   onArt: {paddingHorizontal: space.xs, borderRadius: 6, overflow: 'hidden'},
-  edge: {borderWidth: 3, borderRadius: radius.panel, borderColor: colors.amber},
-  first: {borderColor: colors.onPlayer},
 });
 
 export default PanelFace;

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import type {ViewStyle} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
 import Icon from '../../../components/Icon';
 import Tappable from '../../../components/Tappable';
@@ -15,6 +16,7 @@ import {readoutsOf} from './readouts';
 interface SheetButtonProps {
   player: Player;
   box: Box;
+  tint?: ViewStyle;
   /** The commanders that have no tile, by owner. */
   untiled: Attacker[][];
 }
@@ -22,7 +24,7 @@ interface SheetButtonProps {
 const LEAST_ROW = 13;
 
 /** Opens the sheet, and shows what is counted there. */
-const SheetButton = ({player, box, untiled}: SheetButtonProps) => {
+const SheetButton = ({player, box, tint, untiled}: SheetButtonProps) => {
   const {id, seat, name} = player;
   const {openSheet} = useOverlays();
   const counts = useSession(
@@ -41,7 +43,7 @@ const SheetButton = ({player, box, untiled}: SheetButtonProps) => {
   const rows = readoutsOf(seat, counts, untiled, Math.floor(room / LEAST_ROW));
   const height = Math.min(room / rows.length, Math.max(24, room * 0.45));
   const dots = Math.min(
-    room - rows.length * height || room,
+    room - rows.length * height,
     Math.min(width, room) * 0.55,
   );
   const spoken = rows.flatMap(({values}) =>
@@ -58,6 +60,7 @@ const SheetButton = ({player, box, untiled}: SheetButtonProps) => {
           panelStyles.plate,
           common.centre,
           rows.length > 0 && styles.filled,
+          untiled.length === 0 && tint,
         ]}>
         {rows.map(row => (
           <ReadoutRow

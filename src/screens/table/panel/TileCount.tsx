@@ -16,12 +16,12 @@ interface TileCountProps extends Size {
 const TileCount = ({count, pips, width, height, testID}: TileCountProps) => {
   const warning = isNearLethal('commander', count);
   const ink = warning ? colors.onBright : colors.onPlayer;
-  const bar = height > 24 ? height / 9 : 2;
+  const bar = height > 24 ? height / 12 : 1.5;
   return (
     <View
       style={[
         styles.count,
-        {height, paddingBottom: bar / 2},
+        {height, paddingBottom: 1.5 * bar},
         count > 0 && styles.hit,
         warning && panelStyles.warning,
       ]}>
@@ -34,20 +34,23 @@ const TileCount = ({count, pips, width, height, testID}: TileCountProps) => {
         testID={testID}
         value={count}
         warning={warning}
-        width={width - (pips ? 10 : 4)}
-        height={Math.min(height - bar - 2, 12 + height * 0.32)}
+        width={width - (pips ? 13 : 4)}
+        height={Math.min(height - 2 * bar - 1, 11 + height * 0.32)}
       />
       {count > 0 && (
         <View
           style={[
-            styles.bar,
-            {
-              width: width * Math.min(1, count / LETHAL_COMMANDER_DAMAGE),
+            styles.track,
+            {height: bar, bottom: bar - 1, backgroundColor: `${ink}40`},
+          ]}>
+          <View
+            style={{
+              width: `${Math.min(100, (100 * count) / LETHAL_COMMANDER_DAMAGE)}%`,
               height: bar,
               backgroundColor: ink,
-            },
-          ]}
-        />
+            }}
+          />
+        </View>
       )}
     </View>
   );
@@ -57,7 +60,13 @@ const styles = StyleSheet.create({
   count: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center'},
   hit: {backgroundColor: colors.ground},
   pips: {marginRight: 3},
-  bar: {position: 'absolute', left: 0, bottom: 0},
+  track: {
+    position: 'absolute',
+    left: 6,
+    right: 6,
+    borderRadius: 2,
+    overflow: 'hidden',
+  },
 });
 
 export default TileCount;

@@ -7,6 +7,8 @@ import {TOUCH} from '../../../theme';
 export interface ControlPlan {
   /** What is left for the life total and its labels. */
   main: Box;
+  /** Room for the name outside `main`, where there is some between the buttons. */
+  header?: Box;
   /** The area of the tiles, and a cell in it for each opponent. Missing where they cannot be thumb-sized. */
   tiles?: {area: Box; cells: Box[]};
   own?: Box;
@@ -61,18 +63,24 @@ const beside = (
       columns * 96 * scale,
     ),
   );
-  const area = {left: right - tilesWidth, top, width: tilesWidth, height};
-  const cells = cellsOf(area, columns, rows);
+  const block = {left: right - tilesWidth, top, width: tilesWidth, height};
   const rail = cellsOf({left, top, width: railWidth, height}, 1, rows);
-  const slots = hasRail
+  const [sheet, lose, middle] = hasRail
     ? [rail[0], ...rail.slice(1).reverse()]
-    : cells.slice(opponents).reverse();
-  const own = hasOwn
-    ? hasRail
-      ? (slots[2] ?? slots.splice(1)[0])
-      : rail[rows - 1]
-    : undefined;
+    : cellsOf(block, columns, rows).slice(opponents).reverse();
+  const canSpareRail = block.left - left - railWidth >= LEAST_MAIN - CLEARANCE;
+  const ownSlot = hasRail ? middle : canSpareRail && rail[rows - 1];
+  const own = (hasOwn && ownSlot) || undefined;
+
   const tileRows = Math.ceil(opponents / columns);
+  const tilesHeight = hasRail
+    ? Math.min(height, tileRows * 84 * scale)
+    : (height / rows) * tileRows;
+  const area = {
+    ...block,
+    top: hasRail ? (panel.height - tilesHeight) / 2 : top,
+    height: tilesHeight,
+  };
   return {
     main: between(
       hasRail || own ? left + railWidth : 0,
@@ -81,14 +89,11 @@ const beside = (
       panel.height,
     ),
     tiles: opponents
-      ? {
-          area: {...area, height: (height / rows) * tileRows},
-          cells: cells.slice(0, opponents),
-        }
+      ? {area, cells: cellsOf(area, columns, tileRows)}
       : undefined,
     own,
-    sheet: slots[0],
-    lose: slots[1],
+    sheet,
+    lose,
   };
 };
 
@@ -101,25 +106,38 @@ const stacked = (
   const whole = inset(panel);
   const {left, top, width} = whole;
   const scale = panelScale(panel);
-  const depth = Math.min(56 * scale, panel.height / 4 - top - CLEARANCE);
+  const depth = Math.min(
+    Math.max(56, 48 * scale),
+    panel.height / 4 - top - CLEARANCE,
+  );
   if (depth < TOUCH || width < Math.max(3, opponents) * TOUCH) {
     return undefined;
   }
-  const button = {top, width: Math.min(width / 3, 64 * scale), height: depth};
-  const tilesWidth = Math.min(width, opponents * 112 * scale);
+  const button = {top, width: Math.min(width / 3, depth * 1.05), height: depth};
+  const gap = {
+    ...button,
+    left: left + button.width,
+    width: width - 2 * button.width,
+  };
+  const isWide = gap.width >= Math.max(2, opponents) * 2 * TOUCH;
+  const tilesWidth = Math.min(
+    isWide ? gap.width : width,
+    opponents * 112 * scale,
+  );
   const area = {
     left: (panel.width - tilesWidth) / 2,
     top: top + whole.height - depth,
     width: tilesWidth,
     height: depth,
   };
-  const ownWidth = Math.min(width - 2 * button.width, 96 * scale);
+  const own = isWide
+    ? {...button, left, top: area.top}
+    : {...button, left: (panel.width - button.width) / 2};
   return {
     main: between(0, top + depth, panel.width, area.top),
+    header: isWide ? gap : undefined,
     tiles: opponents ? {area, cells: cellsOf(area, opponents, 1)} : undefined,
-    own: hasOwn
-      ? {...button, left: (panel.width - ownWidth) / 2, width: ownWidth}
-      : undefined,
+    own: hasOwn ? own : undefined,
     sheet: {...button, left},
     lose: {...button, left: left + width - button.width},
   };

@@ -2,6 +2,7 @@ import {between} from '../../../geometry';
 import type {Box, Size} from '../../../geometry';
 import {LEAST_TEXT} from '../../../wording/textFit';
 import {panelScale} from './controlPlan';
+import type {ControlPlan} from './controlPlan';
 
 /** Boxes that never overlap, as the seated player sees them. */
 export interface FacePlan {
@@ -21,20 +22,28 @@ const FIGURE_HEIGHT = 0.8;
 
 export const planFace = (
   panel: Size,
-  main: Box,
-  hasCredit: boolean,
+  {main, header}: ControlPlan,
+  {hasCredit, hasStatus}: {hasCredit: boolean; hasStatus: boolean},
 ): FacePlan => {
   const scale = panelScale(panel);
   const isTight = main.width < 150 || panel.height < 150;
-  const side = isTight ? 5 : 8 * scale;
+  const side = isTight ? 7 : 8 * scale;
   const line = (isTight ? 18 : 22) * scale;
   const [left, right] = [main.left + side, main.left + main.width - side / 2];
-  const top = main.top + 5;
+  const labels = header
+    ? between(
+        header.left + side,
+        header.top + (header.height - line) / 2,
+        header.left + header.width - side,
+        header.top + (header.height + line) / 2,
+      )
+    : between(left, main.top + 5, right, main.top + 5 + line);
+  const top = header ? main.top + 4 : labels.top + line;
   const bottom = main.top + main.height - 4;
   const creditTop = bottom - (hasCredit ? 9 * scale : 0);
-  // Room for a status is always kept, so that it never resizes the total.
-  const statusTop = creditTop - line * 0.85;
-  const deltaLeft = right - line * 1.9;
+  // Under a name, the status's room is kept even when empty, to hold the total in the middle.
+  const statusTop = creditTop - (header && !hasStatus ? 0 : line * 0.85);
+  const deltaWidth = line * 1.9;
   const mark = (isTight ? 9 : 13) * scale;
   const middle = panel.height / 2;
   const markBox = (from: number) => ({
@@ -48,15 +57,19 @@ export const planFace = (
   const margin = Math.max(left + mark, panel.width - right);
   const isCentred =
     panel.width - 2 * margin >=
-    Math.min(1.9 * (statusTop - top - line), 0.85 * (right - left - mark));
+    Math.min(1.9 * (statusTop - top), 0.85 * (right - left - mark));
   return {
-    name: between(left, top, deltaLeft, top + line),
-    delta: between(deltaLeft, top, right, top + line),
+    name: {...labels, width: labels.width - deltaWidth},
+    delta: {
+      ...labels,
+      left: labels.left + labels.width - deltaWidth,
+      width: deltaWidth,
+    },
     plus: markBox(-2.5),
     minus: markBox(0.5),
     life: between(
       isCentred ? margin : left + mark,
-      top + line,
+      top,
       isCentred ? panel.width - margin : right,
       statusTop,
     ),

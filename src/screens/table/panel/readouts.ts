@@ -30,9 +30,12 @@ export const readoutsOf = (
   most: number,
 ): Readout[] => {
   const damage = owners.map((attackers): Readout => {
-    const [{owner, ownerLabels}] = attackers;
+    const [{owner, labels, ownerLabels}] = attackers;
     return {
-      mark: {color: owner.color, labels: ownerLabels},
+      mark: {
+        color: owner.color,
+        labels: attackers.length > 1 ? ownerLabels : labels,
+      },
       values: attackers.map(({commander, name}) => {
         const value = counts.damage?.[commanderKey(commander)] ?? 0;
         return {

@@ -9,7 +9,7 @@ import {artCredit} from '../../../wording/terms';
 import {PLAYER_COLORS} from '../../../playerColors';
 import type {Player, Profile} from '../../../game/types';
 import type {RouteProps} from '../../../navigation/routes';
-import {TOUCH, colors, common, radius, type} from '../../../theme';
+import {colors, common, radius, type} from '../../../theme';
 import {useOverlays} from '../overlays';
 
 interface BackgroundOptionsProps {
@@ -55,7 +55,7 @@ const BackgroundOptions = ({player, onEdit}: BackgroundOptionsProps) => {
           icon="image-search"
           label="Choose artwork"
           onPress={chooseArtwork}
-          style={[common.fill, styles.button]}
+          style={common.fill}
         />
         {!!player.artUrl && (
           <Button
@@ -63,7 +63,6 @@ const BackgroundOptions = ({player, onEdit}: BackgroundOptionsProps) => {
             label="Remove"
             aria-label="Remove artwork"
             onPress={() => onEdit(NO_ARTWORK)}
-            style={styles.button}
           />
         )}
       </View>
@@ -74,7 +73,6 @@ const BackgroundOptions = ({player, onEdit}: BackgroundOptionsProps) => {
 
 const styles = StyleSheet.create({
   swatch: {borderRadius: radius.control},
-  button: {minHeight: TOUCH},
 });
 
 export default BackgroundOptions;

@@ -10,9 +10,11 @@ import GaugeStepper from './GaugeStepper';
 
 interface CounterSteppersProps {
   playerId: string;
+  /** Gives each counter a row of its own. */
+  roomy: boolean;
 }
 
-const CounterSteppers = ({playerId}: CounterSteppersProps) => {
+const CounterSteppers = ({playerId, roomy}: CounterSteppersProps) => {
   const {games} = useStores();
   const storm = useSession(({tallies}) => tallies[playerId].storm);
   return (
@@ -20,10 +22,14 @@ const CounterSteppers = ({playerId}: CounterSteppersProps) => {
       {COUNTERS.map(counter => {
         const {name, icon} = COUNTER_LOOKS[counter];
         return (
-          <View key={counter}>
+          <View key={counter} style={roomy ? styles.row : common.grow}>
             <View style={[common.centre, styles.caption]}>
-              <Icon name={icon} size={14} color={colors.textMuted} />
-              <Label style={type.fine}>{name}</Label>
+              <Icon
+                name={icon}
+                size={roomy ? 20 : 14}
+                color={colors.textMuted}
+              />
+              <Label style={roomy ? type.compact : type.fine}>{name}</Label>
             </View>
             <GaugeStepper
               testID={counter}
@@ -52,10 +58,17 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-end',
+    columnGap: space.xs,
+  },
+  row: {
+    width: '100%',
+    flexDirection: 'row',
     justifyContent: 'space-between',
+    paddingLeft: space.sm,
+    paddingTop: space.sm,
   },
   caption: {flexDirection: 'row', gap: space.xs, paddingVertical: 2},
-  clear: {width: 114, marginLeft: 'auto'},
+  clear: {width: 115, flexGrow: 1},
   link: {color: colors.accentText},
 });
 

@@ -18,7 +18,7 @@ const GameTab = ({player, damageFirst}: GameTabProps) => {
   return (
     <View style={styles.tab}>
       {damageFirst && damage}
-      <CounterSteppers playerId={player.id} />
+      <CounterSteppers playerId={player.id} roomy={!damage} />
       <LifeActions player={player} />
       {!damageFirst && damage}
     </View>
