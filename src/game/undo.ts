@@ -38,15 +38,14 @@ export const undo = (session: Session): Session => {
     return session;
   }
   const {event, effects, previous} = target;
+  // What was already undone when the target was made can never come back.
+  const stale = redoQueue(previous).map(entry => entry.event);
   const log = [
     {...event, undone: true, undoneEffects: effects, redoable: true},
-    // What was already undone when the target was made can never come back.
-    ...redoQueue(previous).map(stale => ({
-      ...stale.event,
-      redoable: undefined,
-    })),
+    ...stale.map(one => ({...one, redoable: undefined})),
   ].reduce(replaceEvent, session.game.log);
-  return replayFrom(session, log, reachOf(event));
+  const ids = [reachOf(event), ...stale.map(({id}) => id)];
+  return replayFrom(session, log, String(Math.min(...ids.map(Number))));
 };
 
 export const redo = (session: Session): Session => {
