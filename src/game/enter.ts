@@ -1,5 +1,4 @@
 import {effectsOf} from './effects';
-import {lifelinkGainer} from './hits';
 import {appendEvent, nextEventId} from './log';
 import {isChange} from './moves';
 import type {Move} from './moves';
@@ -17,16 +16,12 @@ const changesNothing = ({game, tallies}: Session, move: Move): boolean => {
 };
 
 /** A merged event moves to the end of the log, which it must not do past a change to the same player. */
-const closes = (
-  {move, effects}: Entry,
-  {move: merged}: MergeWindow,
-): boolean => {
+const closes = ({move, effects}: Entry, {playerIds}: MergeWindow): boolean => {
   if (move.type === 'reset' || move.type === 'correction') {
     return true;
   }
-  const gainerId = merged.type === 'commander' && lifelinkGainer(merged);
   return ('on' in move ? [move] : effects.map(({gauge}) => gauge)).some(
-    ({playerId}) => playerId === merged.playerId || playerId === gainerId,
+    ({playerId}) => playerIds.includes(playerId),
   );
 };
 

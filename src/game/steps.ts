@@ -57,9 +57,13 @@ export const step = (
   if (next === session) {
     return session;
   }
+  const entry = next === base ? undefined : next.latest;
   const merge: MergeWindow = {
     move,
-    eventId: next === base ? undefined : next.latest?.event.id,
+    eventId: entry?.event.id,
+    playerIds: entry?.effects.map(effect => effect.gauge.playerId) ?? [
+      gauge.playerId,
+    ],
     touchedAt: now.monotonic,
   };
   return {...next, windows: {...next.windows, [gauge.playerId]: merge}};

@@ -113,6 +113,8 @@ export interface MergeWindow {
   move: Adjustment | Hit;
   /** Missing while the steps net to zero. */
   eventId?: string;
+  /** Everyone whose numbers the steps have moved. */
+  playerIds: string[];
   touchedAt: number;
 }
 
