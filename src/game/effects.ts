@@ -1,3 +1,4 @@
+import {clamp} from '../clamp';
 import {isSameGauge, lifeOf, readGauge} from './gauges';
 import {resolveHit} from './hits';
 import type {Push} from './hits';
@@ -46,29 +47,27 @@ const pushesOf = (tallies: Tallies, move: Move): Push[] => {
   }
 };
 
+const effectOn = (effects: Effect[], gauge: Gauge): Effect | undefined =>
+  effects.find(effect => isSameGauge(effect.gauge, gauge));
+
+/** Doubling stops here, short of where a tap would be lost to rounding. */
+const LARGEST = 999_999_999_999_999;
+
 /** Whose numbers a move changes, and by how much. Only life goes below 0. */
 export const effectsOf = (tallies: Tallies, move: Move): Effect[] => {
   const effects: Effect[] = [];
   for (const {gauge, by} of pushesOf(tallies, move)) {
-    const known = by && effectOn(effects, gauge);
-    if (known) {
-      known.after += by;
-    } else if (by) {
+    let effect = effectOn(effects, gauge);
+    if (!effect) {
       const before = readGauge(tallies, gauge);
-      effects.push({gauge, before, after: before + by});
+      effect = {gauge, before, after: before};
+      effects.push(effect);
     }
+    const least = gauge.type === 'life' ? -LARGEST : 0;
+    effect.after = clamp(effect.after + by, least, LARGEST);
   }
-  return effects
-    .map(effect =>
-      effect.after < 0 && effect.gauge.type !== 'life'
-        ? {...effect, after: 0}
-        : effect,
-    )
-    .filter(({before, after}) => after !== before);
+  return effects.filter(({before, after}) => after !== before);
 };
-
-const effectOn = (effects: Effect[], gauge: Gauge): Effect | undefined =>
-  effects.find(effect => isSameGauge(effect.gauge, gauge));
 
 /** How far these effects move a gauge. */
 export const shiftOf = (effects: Effect[], gauge: Gauge): number => {

@@ -22,17 +22,18 @@ export const lifelinkGainer = (
 const pushesOf = (hit: Hit, points: number, hits: number): Push[] => {
   const {playerId, infect, toxic = 0, noLifeLoss} = hit;
   const gainerId = lifelinkGainer(hit);
-  const pushes: Push[] = [
-    {gauge: cellOf(playerId, hit), by: points},
-    {gauge: lifeOf(playerId), by: infect || noLifeLoss ? 0 : -points},
-    {
-      gauge: {type: 'poison', playerId},
-      by: (infect ? points : 0) + toxic * hits,
-    },
-  ];
-  return gainerId
-    ? pushes.concat({gauge: lifeOf(gainerId), by: points})
-    : pushes;
+  const poison = (infect ? points : 0) + toxic * hits;
+  const pushes: Push[] = [{gauge: cellOf(playerId, hit), by: points}];
+  if (!infect && !noLifeLoss) {
+    pushes.push({gauge: lifeOf(playerId), by: -points});
+  }
+  if (poison) {
+    pushes.push({gauge: {type: 'poison', playerId}, by: poison});
+  }
+  if (gainerId) {
+    pushes.push({gauge: lifeOf(gainerId), by: points});
+  }
+  return pushes;
 };
 
 /** What a hit pushes, and the stack that it leaves. A point taken back reverses whatever it did. */

@@ -19,34 +19,16 @@ export const startingTallies = (game: GameSummary): Tallies => {
   return Object.fromEntries(game.players.map(({id}) => [id, tally]));
 };
 
-const write = <Field extends keyof Tally>(
-  tallies: Tallies,
-  playerId: string,
-  field: Field,
-  value: Tally[Field],
-): Tallies => ({
-  ...tallies,
-  [playerId]: {...tallies[playerId], [field]: value},
-});
-
 const writeFor = <
   Field extends 'commanderDamage' | 'hitsTaken' | 'keywords' | 'lastHits',
 >(
-  tallies: Tallies,
-  playerId: string,
+  tally: Tally,
   field: Field,
   commander: Commander,
   value: Tally[Field][string],
-): Tallies =>
-  write(tallies, playerId, field, {
-    ...tallies[playerId][field],
-    [commanderKey(commander)]: value,
-  });
-
-const withEffect = (tallies: Tallies, {gauge, after}: Effect): Tallies =>
-  gauge.type === 'commander'
-    ? writeFor(tallies, gauge.playerId, 'commanderDamage', gauge, after)
-    : write(tallies, gauge.playerId, gauge.type, after);
+): void => {
+  tally[field] = {...tally[field], [commanderKey(commander)]: value};
+};
 
 /** The tallies with a move's effects, and with what later moves need to know of it. */
 export const talliesAfter = (
@@ -55,30 +37,39 @@ export const talliesAfter = (
   move: Move,
   effects: Effect[],
 ): Tallies => {
-  const tallies = effects.reduce(withEffect, before);
+  const after = {...before};
+  // A launch replays the whole log, so each tally is copied at most once for a move.
+  const edit = (playerId: string): Tally => {
+    if (after[playerId] === before[playerId]) {
+      after[playerId] = {...before[playerId]};
+    }
+    return after[playerId];
+  };
+  for (const effect of effects) {
+    const {gauge} = effect;
+    if (gauge.type === 'commander') {
+      writeFor(edit(gauge.playerId), 'commanderDamage', gauge, effect.after);
+    } else {
+      edit(gauge.playerId)[gauge.type] = effect.after;
+    }
+  }
   switch (move.type) {
     case 'reset':
       return startingTallies(game);
     case 'conceded':
     case 'cantLose':
-      return write(tallies, move.playerId, move.type, move.on);
+      edit(move.playerId)[move.type] = move.on;
+      break;
     case 'keywords':
-      return writeFor(
-        tallies,
-        move.sourcePlayerId,
-        'keywords',
-        move,
-        move.keywords,
-      );
+      writeFor(edit(move.sourcePlayerId), 'keywords', move, move.keywords);
+      break;
     case 'commander': {
-      const {playerId, sourcePlayerId, amount, stepped} = move;
       const {stack} = resolveHit(before, move);
-      const hit = writeFor(tallies, playerId, 'hitsTaken', move, stack);
-      return amount > 0 && !stepped
-        ? writeFor(hit, sourcePlayerId, 'lastHits', move, amount)
-        : hit;
+      writeFor(edit(move.playerId), 'hitsTaken', move, stack);
+      if (move.amount > 0 && !move.stepped) {
+        writeFor(edit(move.sourcePlayerId), 'lastHits', move, move.amount);
+      }
     }
-    default:
-      return tallies;
   }
+  return after;
 };
