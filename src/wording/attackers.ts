@@ -1,7 +1,7 @@
 import {commandersOf} from '../game/commanders';
 import type {Commander} from '../game/moves';
 import type {Player} from '../game/types';
-import {commanderName, shortLabels} from './names';
+import {commanderName, isNameShared, isSameName, shortLabels} from './names';
 
 /** A commander, as it is shown. */
 export interface Attacker {
@@ -20,11 +20,12 @@ export interface Attacker {
 const firstWord = (name: string): string => name.split(/[ ,]/)[0] || name;
 
 const labelsOf = (names: string[]): string[][] => {
-  const words = names.map(firstWord);
-  return shortLabels(names).map((short, index) => {
+  const bare = names.map(name => name.replace(/^the /i, ''));
+  const words = bare.map(firstWord);
+  return shortLabels(bare).map((short, index) => {
     const [name, word] = [names[index], words[index]];
     const isWordShared = names.some(
-      (other, place) => other !== name && words[place] === word,
+      (other, place) => other !== name && isSameName(words[place], word),
     );
     return isWordShared ? [name, short] : [name, word, short];
   });
@@ -36,11 +37,12 @@ export const attackersOf = (
   partners: readonly boolean[],
 ): Attacker[][] => {
   const all = players.flatMap(owner =>
-    commandersOf(owner.id, partners[owner.seat]).map(commander => ({
-      commander,
-      owner,
-      label: owner.commanders?.[commander.commanderIndex] || owner.name,
-    })),
+    commandersOf(owner.id, partners[owner.seat]).map(commander => {
+      const own = owner.commanders?.[commander.commanderIndex];
+      const label =
+        own && !isNameShared(players, owner.id, own) ? own : owner.name;
+      return {commander, owner, label};
+    }),
   );
   const labels = labelsOf(all.map(({label}) => label));
   const ownerLabels = labelsOf(players.map(({name}) => name));

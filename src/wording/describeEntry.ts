@@ -1,7 +1,7 @@
 import {replacedBy} from '../game/corrections';
 import {sumOf} from '../game/dice';
 import {eliminationReason} from '../game/elimination';
-import {isChange} from '../game/moves';
+import {isChange, isSameMove} from '../game/moves';
 import type {Change, Correction, Effect} from '../game/moves';
 import {exitOf} from '../game/standings';
 import type {TimelineRow} from '../game/timeline';
@@ -102,7 +102,7 @@ const describeCorrection = (
     change ? summarise(change, players) : '',
   );
   const playerId = (now ?? was)?.playerId;
-  if (!now || wasText === nowText) {
+  if (!now || (was && isSameMove(was, now))) {
     return {
       playerId,
       what: `Correction: ${now ? 'restored' : 'removed'}`,

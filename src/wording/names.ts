@@ -13,7 +13,24 @@ export const isolate = (name: string): string =>
 export const nameOf = (players: readonly Player[], playerId: string): string =>
   isolate(findPlayer(players, playerId).name);
 
-/** Its own name, or else its owner's. */
+export const isSameName = (one: string, other: string): boolean =>
+  one.toLowerCase() === other.toLowerCase();
+
+/** Whether another player, or a commander of theirs, goes by this name too. */
+export const isNameShared = (
+  players: readonly Player[],
+  ownerId: string,
+  name: string,
+): boolean =>
+  players.some(
+    other =>
+      other.id !== ownerId &&
+      [other.name, ...(other.commanders ?? [])].some(one =>
+        isSameName(one, name),
+      ),
+  );
+
+/** Its own name, with its owner's where that is missing or does not tell it apart. */
 export const commanderName = (
   players: readonly Player[],
   {sourcePlayerId, commanderIndex}: Commander,
@@ -21,7 +38,9 @@ export const commanderName = (
   const {name, partner, commanders} = findPlayer(players, sourcePlayerId);
   const own = commanders?.[commanderIndex];
   const which = commanderIndex ? 'second ' : partner ? 'first ' : '';
-  return own ? isolate(own) : `${isolate(name)}’s ${which}commander`;
+  return own && !isNameShared(players, sourcePlayerId, own)
+    ? isolate(own)
+    : `${isolate(name)}’s ${isolate(own || `${which}commander`)}`;
 };
 
 const LONGEST_PREFIX = 5;
@@ -29,26 +48,30 @@ const LONGEST_PREFIX = 5;
 const lettersOf = (name: string): string[] =>
   characters(name.replace(/ /g, ''));
 
+/** Where a name first differs from another. Where one ends inside the other, its last letter counts too. */
+const forksBetween = (letters: string[], other: string[]): number[] => {
+  const shared = Math.min(letters.length, other.length);
+  for (let index = 0; index < shared; index++) {
+    if (!isSameName(letters[index], other[index])) {
+      return [index];
+    }
+  }
+  return letters.length === other.length
+    ? []
+    : [shared - 1, Math.min(shared, letters.length - 1)];
+};
+
 /**
- * The fewest letters that tell each name from the others: "Sam" and "Sar". Where names share a long
- * start, only the first letter and those that differ are kept: "P1" and "P2".
+ * The fewest letters that tell each name from the others: "Sam" and "Sar". Far into a name, only the
+ * letters that differ are kept: "P1" and "P2".
  */
 export const shortLabels = (names: string[]): string[] => {
   const spelled = names.map(lettersOf);
   return spelled.map(letters => {
-    const forks = spelled.map(other => {
-      const fork = letters.findIndex(
-        (letter, index) => letter.toLowerCase() !== other[index]?.toLowerCase(),
-      );
-      return fork < 0 && other.length > letters.length
-        ? letters.length - 1
-        : fork;
-    });
-    const last = Math.max(0, ...forks);
-    const [first, ...rest] = letters.filter((_, index) =>
-      last < LONGEST_PREFIX
-        ? index <= last
-        : index === 0 || forks.includes(index),
+    const forks = spelled.flatMap(other => forksBetween(letters, other));
+    const last = Math.max(0, ...forks.filter(fork => fork < LONGEST_PREFIX));
+    const [first, ...rest] = letters.filter(
+      (_, index) => index <= last || forks.includes(index),
     );
     return first.toUpperCase() + rest.join('');
   });
