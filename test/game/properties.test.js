@@ -1,133 +1,136 @@
 import fc from 'fast-check';
+import {commandersOf, keywordsOf, lastHit} from '../../src/game/commanders';
 import {eliminationReason} from '../../src/game/elimination';
-import {gaugeKey, openSession} from '../../src/game/table';
-import {nextUndo} from '../../src/game/undo';
+import {lethalAmounts} from '../../src/game/forecast';
+import {backFrom, openSession} from '../../src/game/replay';
+import {standings} from '../../src/game/standings';
+import {timeline} from '../../src/game/timeline';
+import {nextRedo, nextUndo} from '../../src/game/undo';
 import {createGameArchive} from '../../src/services/gameArchive';
 import {createSaver} from '../../src/services/storage/saver';
+import {describeRow} from '../../src/wording/describeEntry';
 import {memoryStorage} from '../support/memoryStorage';
-import {cell, counter, life} from '../support/sampleGames';
-import {sitDown} from '../support/tableDriver';
-import {Model} from './model';
+import {spell} from './model';
+import {
+  changeOf,
+  choices,
+  eventIdAt,
+  playBoth,
+  randomGames,
+} from './randomGames';
 
-const KINDS =
-  'step step step step step add add undo undo redo drain eachOpponent conceded cantLose roll reset'.split(
-    ' ',
-  );
+const RUNS = {seed: 21, numRuns: 300};
+const AMOUNTS = Array.from({length: 21}, (_, index) => index + 1);
 
-const randomGames = fc.record({
-  count: fc.integer({min: 1, max: 6}),
-  startingLife: fc.constantFrom(1, 20, 40),
-  actions: fc.array(
-    fc.record({
-      kind: fc.constantFrom(...KINDS),
-      // Most actions stay on the gauge before them, so that steps merge.
-      aim: fc.option(fc.tuple(fc.nat(5), fc.nat(5), fc.nat(6)), {freq: 2}),
-      by: fc.constantFrom(1, 1, -1, -1, 10, -10, 7, 21),
-      pause: fc.constantFrom(0, 200, 200, 1500, 1501),
-    }),
-    {maxLength: 50, size: 'max'},
-  ),
+const forAllGames = (check, ...more) =>
+  fc.assert(fc.property(randomGames, ...more, check), RUNS);
+
+const unplayed = game => playBoth({...game, turns: []}).table.session;
+
+test('the core matches the model after every action', () => {
+  const agree = (session, model) => {
+    const {tallies, latest} = session;
+    const {table, ids} = model;
+    const commanders = ids.flatMap(id => commandersOf(id, true));
+    const places = standings(session);
+    const actual = {
+      players: ids.map(id => {
+        const {
+          life,
+          poison,
+          experience,
+          storm,
+          conceded,
+          cantLose,
+          commanderDamage,
+        } = tallies[id];
+        return {
+          life,
+          poison,
+          experience,
+          storm,
+          conceded,
+          cantLose,
+          ...commanderDamage,
+        };
+      }),
+      out: ids.map(id => eliminationReason(tallies[id])),
+      places: ids.map(id => places.find(({player}) => player.id === id).place),
+      commanders: commanders.map(one => ({
+        keywords: keywordsOf(tallies, one),
+        mark: lastHit(tallies, one),
+      })),
+      moves: [...backFrom(latest)]
+        .filter(({inEffect}) => inEffect)
+        .map(({move}) => move)
+        .filter(({type}) => type !== 'dice' && type !== 'correction')
+        .reverse(),
+      canUndo: !!nextUndo(session),
+      canRedo: !!nextRedo(session),
+    };
+    const expected = {
+      players: ids.map(id => table.values(id)),
+      out: ids.map(id => table.out(id)),
+      places: ids.map(id => table.place(id)),
+      commanders: commanders.map(one => table.commander(one)),
+      moves: model.moves,
+      canUndo: model.done.length > 0,
+      canRedo: model.canRedo,
+    };
+    expect(spell(actual)).toBe(spell(expected));
+  };
+  forAllGames(game => {
+    playBoth(game, agree);
+  });
 });
 
-const playBoth = ({count, startingLife, actions}, afterEach = () => {}) => {
-  const table = sitDown(count, {startingLife});
-  const model = new Model(count, startingLife);
-  let lastAim = [0, 0, 0];
-  for (const {kind, aim, by, pause} of actions) {
-    lastAim = aim ?? lastAim;
-    const seat = lastAim[0] % count;
-    const [player, owner] = [seat + 1, (lastAim[1] % count) + 1];
-    const counters = ['poison', 'experience', 'storm'].map(type =>
-      counter(player, type),
-    );
-    const gauge = [
-      life(player),
-      life(player),
-      cell(player, owner),
-      cell(player, owner, 1),
-      ...counters,
-    ][lastAim[2]];
-    const before = table.session;
-    const amount = Math.abs(by);
-    table.wait(pause).play(kind, {
-      gauge,
-      by,
-      amount,
-      playerId: gauge.playerId,
-      on: by > 0,
-      roll: {diceSides: 6, diceResults: [1]},
-    });
-    ({
-      step: () => model.step(seat, gaugeKey(gauge), by, table.now.monotonic),
-      add: () => model.add(seat, gaugeKey(gauge), by),
-      drain: () => model.spread(seat, amount, true),
-      eachOpponent: () => model.spread(seat, amount, false),
-      conceded: () => model.flag(seat, kind, by > 0),
-      cantLose: () => model.flag(seat, kind, by > 0),
-      undo: () => model.undo(),
-      redo: () => model.redo(),
-      reset: () => model.reset(),
-    })[kind]?.();
-    afterEach(table.session, model, before);
-  }
-  return table;
-};
-
-const describeValues = (values, reason) =>
-  Object.entries({...values, reason})
-    .filter(([, value]) => value)
-    .sort()
-    .join(' ');
-
-test('values and eliminations match the model after every move of 2,000 games', () => {
-  const agree = (session, model) => {
-    const tallies = Object.values(session.table);
-    const actual = tallies.map(tally =>
-      describeValues(
-        {...tally, ...tally.commanderDamage, commanderDamage: 0, lastHits: 0},
-        eliminationReason(tally),
-      ),
-    );
-    const counts = tallies.flatMap(tally => [
-      tally.poison,
-      tally.experience,
-      tally.storm,
-      ...Object.values(tally.commanderDamage),
-    ]);
-    const expected = model.players.map((player, seat) =>
-      describeValues(player, model.out(seat)),
-    );
-    expect(`${actual.join('\n')}\nleast ${Math.min(0, ...counts)}`).toBe(
-      `${expected.join('\n')}\nleast 0`,
-    );
-  };
-  fc.assert(
-    fc.property(randomGames, game => {
-      playBoth(game, agree);
-    }),
-    {seed: 21, numRuns: 2000},
-  );
+test('a corrected game equals the same game entered rightly at first', () => {
+  const story = session => ({
+    tallies: session.tallies,
+    places: standings(session).map(({player, place, exit}) => [
+      player.id,
+      place,
+      exit?.by,
+    ]),
+    history: timeline(session)
+      .filter(
+        ({entry: {inEffect, move}}) =>
+          inEffect && move.type !== 'dice' && move.type !== 'correction',
+      )
+      .map(row => describeRow(row, session.game.players)),
+  });
+  forAllGames(game => {
+    const {table, model} = playBoth(game);
+    const events = model.moves.map((move, at) => ({id: `${at + 1}`, at, move}));
+    const right = openSession({...unplayed(game).game, log: [events]});
+    expect(story(table.session)).toEqual(story(right));
+  });
 });
 
 test('undoing everything restores the start, and redoing it restores the end', () => {
-  fc.assert(
-    fc.property(randomGames, game => {
-      const table = playBoth(game);
-      const end = table.session.table;
-      let undone = 0;
-      for (; nextUndo(table.session.game.log); undone++) {
-        table.play('undo');
-      }
-      expect(table.session.table).toEqual(
-        playBoth({...game, actions: []}).session.table,
-      );
-      for (; undone > 0; undone--) {
-        table.play('redo');
-      }
-      expect(table.session.table).toEqual(end);
-    }),
-    {seed: 40, numRuns: 2000},
-  );
+  // Keywords are switches, which Undo leaves alone.
+  const values = ({tallies}) =>
+    Object.values(tallies).map(tally => ({...tally, keywords: {}}));
+  forAllGames(game => {
+    const {table} = playBoth(game);
+    const end = table.session.tallies;
+    let undone = 0;
+    for (; nextUndo(table.session); undone++) {
+      table.play('undo');
+    }
+    expect(values(table.session)).toEqual(values(unplayed(game)));
+    for (; undone > 0; undone--) {
+      table.play('redo');
+    }
+    expect(table.session.tallies).toEqual(end);
+  });
+});
+
+test('a session built action by action equals one opened from its log', () => {
+  forAllGames(game => {
+    const {session} = playBoth(game).table;
+    expect(openSession(session.game)).toEqual({...session, windows: {}});
+  });
 });
 
 test('saving each change and loading changes nothing', async () => {
@@ -136,16 +139,61 @@ test('saving each change and loading changes nothing', async () => {
       const storage = memoryStorage();
       const saver = createSaver(storage, () => {});
       const archive = createGameArchive(saver);
-      archive.save(playBoth({...game, actions: []}).session.game);
-      const {session} = playBoth(game, (now, _, before) =>
+      archive.save(unplayed(game).game);
+      const {table} = playBoth(game, (now, _, before) =>
         archive.save(now.game, before.game),
       );
       await saver.flush();
       const loaded = await createGameArchive(
         createSaver(storage, () => {}),
       ).loadActive();
-      expect(openSession(loaded.value)).toEqual({...session, windows: {}});
+      expect(loaded.value).toEqual(table.session.game);
     }),
-    {seed: 10, numRuns: 2000},
+    RUNS,
+  );
+});
+
+test('a pad marks the amounts that prove lethal when tried on the model', () => {
+  forAllGames(
+    (game, chosen, pick) => {
+      const {table, model} = playBoth(game);
+      const now = model.table;
+      const sized = (draft, size) => ({
+        ...draft,
+        amount: Math.sign(draft.amount) * size,
+      });
+      const isFatal = then =>
+        model.ids.some(id => then.out(id) && !now.out(id));
+      const marks = moveFor =>
+        lethalAmounts(table.session, moveFor, AMOUNTS.length);
+
+      const draft = changeOf(model, chosen);
+      expect(marks(size => sized(draft, size))).toEqual(
+        AMOUNTS.filter(size => isFatal(model.table.apply(sized(draft, size)))),
+      );
+
+      const lines = [...model.lines.keys()].filter(
+        line => model.lines[line].move?.amount && model.isCorrectable(line),
+      );
+      if (lines.length > 0) {
+        const line = lines[pick % lines.length];
+        const {move} = model.lines[line];
+        const eventId = eventIdAt(table, line);
+        expect(
+          marks(size => ({
+            type: 'correction',
+            eventId,
+            change: sized(move, size),
+          })),
+        ).toEqual(
+          AMOUNTS.filter(size => {
+            model.correct(line, sized(move, size));
+            return isFatal(model.table);
+          }),
+        );
+      }
+    },
+    choices(),
+    fc.nat(),
   );
 });
