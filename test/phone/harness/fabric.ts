@@ -37,6 +37,7 @@ const shownPart = (node: ShadowNode): ShadowNode =>
 /** The renderer's native half: it takes React's commits, mounts them as views, and sends their events. */
 export class Fabric {
   readonly root = newView(ROOT_TAG, 'Root');
+  shown: View[] = [];
   /** What each command to a view does. */
   readonly commands: Record<string, (view: View, ...args: never[]) => void> =
     {};
@@ -97,10 +98,6 @@ export class Fabric {
     return this.views.get(tag)!;
   }
 
-  get shown(): View[] {
-    return descendants(this.root);
-  }
-
   /** Queues a view's event: `Layout` reaches `onLayout`. */
   send(view: View, name: string, event: object = {}): void {
     this.engine.later(() => {
@@ -134,6 +131,6 @@ export class Fabric {
       const children = node.children.map(child => place(child, view));
       return Object.assign(view, {props: node.props, frame, parent, children});
     };
-    place(tree);
+    this.shown = descendants(place(tree));
   }
 }

@@ -47,10 +47,14 @@ export interface View extends ShadowNode {
   scroll: Point;
 }
 
-export const descendants = <T extends {children: T[]}>(view: T): T[] => [
-  view,
-  ...view.children.flatMap(descendants),
-];
+export const descendants = <T extends {children: T[]}>(
+  view: T,
+  found: T[] = [],
+): T[] => {
+  found.push(view);
+  view.children.forEach(child => descendants(child, found));
+  return found;
+};
 
 /** The view, then each view around it. */
 export const ancestry = (view?: View): View[] =>

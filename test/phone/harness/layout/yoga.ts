@@ -33,46 +33,39 @@ const KEYWORDS: Partial<Record<string, keyof typeof Yoga>> = {
   position: 'PositionType',
 };
 
-/** The Yoga setter for a style, with its arguments. Other props have none. */
-const setterFor = (
-  yoga: typeof Yoga,
-  name: string,
-  value: unknown,
-): [string, ...unknown[]] | undefined => {
-  const member = (group: keyof typeof Yoga, word: unknown) => {
-    const wanted = String(word).replace('-', '').toLowerCase();
-    const found = Object.entries(yoga[group]).find(
-      ([key]) => key.toLowerCase() === wanted,
-    );
-    if (!found) {
-      throw new Error(`Cannot lay out ${name}: ${value}`);
-    }
-    return found[1];
-  };
-  const [, property, edge] = name.match(EDGED) ?? [];
-  const group = KEYWORDS[name];
-  if (property) {
-    return [property, member('Edge', edge || 'all'), value];
-  }
-  if (group) {
-    return [name === 'position' ? group : name, member(group, value)];
-  }
-  if (/^(top|right|bottom|left|start|end|inset)$/.test(name)) {
-    return ['position', member('Edge', name.replace('inset', 'all')), value];
-  }
-  if (/^(gap|rowGap|columnGap)$/.test(name)) {
-    return ['gap', member('Gutter', name.slice(0, -3) || 'all'), value];
-  }
-  return LENGTH.test(name) ? [name, value] : undefined;
-};
+const pascalCase = (words: unknown): string =>
+  String(words).replace(/(?:^|-)(.)/g, (_, letter) => letter.toUpperCase());
 
+/** Hands each style to its Yoga setter. Other props have none. */
 const applyStyle = (yoga: typeof Yoga, box: Yoga.Node, props: Props): void => {
+  const set = (name: string, ...args: unknown[]) =>
+    Reflect.get(box, `set${pascalCase(name)}`).apply(box, args);
+  const member = (group: keyof typeof Yoga, word: unknown) => {
+    const found = Reflect.get(
+      yoga[group],
+      pascalCase(word === 'nowrap' ? 'no-wrap' : word),
+    );
+    if (found === undefined) {
+      throw new Error(`Yoga has no ${group} called ${word}`);
+    }
+    return found;
+  };
   for (const [name, value] of Object.entries(props)) {
-    const [setter, ...args] =
-      (value != null && setterFor(yoga, name, value)) || [];
-    if (setter) {
-      const method = `set${setter[0].toUpperCase()}${setter.slice(1)}`;
-      Reflect.get(box, method).apply(box, args);
+    if (value == null) {
+      continue;
+    }
+    const [, property, edge] = name.match(EDGED) ?? [];
+    const group = KEYWORDS[name];
+    if (property) {
+      set(property, member('Edge', edge || 'all'), value);
+    } else if (group) {
+      set(name === 'position' ? group : name, member(group, value));
+    } else if (/^(top|right|bottom|left|start|end|inset)$/.test(name)) {
+      set('position', member('Edge', name.replace('inset', 'all')), value);
+    } else if (/^(gap|rowGap|columnGap)$/.test(name)) {
+      set('gap', member('Gutter', name.slice(0, -3) || 'all'), value);
+    } else if (LENGTH.test(name)) {
+      set(name, value);
     }
   }
 };
