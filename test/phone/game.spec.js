@@ -63,6 +63,30 @@ test('six fingers count at once, each for its own seat', async ({phone}) => {
   expectLives(phone, 39, 42, 37, 44, 35, 46);
 });
 
+test('two sideways seats enter hits in their own panels at once', async ({
+  phone,
+}) => {
+  await startGame(phone);
+  await phone.tap('tile-0-1-0', 'tile-2-3-0');
+  const fingers = [await phone.down('pad-0-7'), await phone.down('pad-2-12')];
+  for (const finger of fingers) {
+    await phone.up(finger);
+  }
+  expectLives(phone, 33, 40, 28, 40);
+  expect(phone.texts(/^taken-(0-1|2-3)-0$/)).toEqual(['7', '12']);
+});
+
+test('a sheet works beside a resting finger, and a double tap acts once', async ({
+  phone,
+}) => {
+  await startGame(phone, 2);
+  const resting = await phone.down('plus-1');
+  await phone.move(resting, 'minus-1');
+  await phone.tap('open-sheet-0', 'action-lose');
+  await phone.doubleTap('amount-7');
+  expectLives(phone, 33, 41);
+});
+
 test('a hold at a sideways seat lasts until the finger slides off', async ({
   phone,
 }) => {
@@ -91,12 +115,15 @@ test('going to the background ends a hold, and keeps its steps', async ({
   expectLives(phone, 37, 40);
 });
 
-test('a scroll that starts on a stepper changes nothing', async ({phone}) => {
+test('a scroll that starts on a stepper changes nothing, however late its cancel', async ({
+  phone,
+}) => {
   await startGame(phone, 2);
   await phone.tap('open-sheet-0');
   const finger = await phone.down('poison-plus');
   expect(phone.text('poison-value')).toBe('1');
   await phone.beginScroll(finger);
+  await phone.wait(1000);
   await phone.cancel();
   expect(phone.text('poison-value')).toBe('0');
 });
