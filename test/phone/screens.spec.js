@@ -6,7 +6,7 @@ const ROUTES = readFileSync('src/navigation/ScreenStack.tsx', 'utf8').match(
   /(?<=<Stack\.Screen\s+name=")\w+/g,
 );
 
-const WON = {kind: 'finish', outcome: {result: 'winner', winnerPlayerId: 'p2'}};
+const WON = {type: 'finish', outcome: {result: 'winner', winnerPlayerId: 'p2'}};
 
 const type = (field, text) => phone => phone.type(field, text);
 const back = phone => phone.back();
