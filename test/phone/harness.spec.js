@@ -74,6 +74,11 @@ const FAULTS = {
   ),
   'flat has no size: 44×0': button('flat', {height: 0}),
   'name has no size: 0×17': text('A', {testID: 'name', width: 0}),
+  'total wraps out of its box, 20×20': text('9999', {
+    testID: 'total',
+    width: 20,
+    height: 20,
+  }),
   'life has a font size of -2': text('40', {testID: 'life', fontSize: -2}),
   'picture is 340×400, not 340×170': view({
     testID: 'picture',

@@ -4,6 +4,7 @@ import {defineConfig} from '@playwright/test';
 export default defineConfig({
   outputDir: '../../test-results/phone',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: !!process.env.CI,
   reporter: 'list',
   timeout: 300_000,

@@ -3,13 +3,20 @@ import {crowdedGame, playAll, sampleSetup} from '../support/sampleGames';
 import {WINDOWS} from './harness/windows';
 import {expectLives, inEveryWindow, seed, test} from './support';
 
+/** Partners that share a tile are told apart in a step of its own. */
+const SECOND_PARTNER = /-commander-1$/;
+
 const visitSeat = async (phone, walk, seat) => {
   await walk(`open-sheet-${seat}`, 'sheet-tab-player', 'sheet-tab-game');
   await walk('action-gain', 'amount-other', 'key-1', 'key-ok');
   // A small panel has no tiles, and a middling one opens the full pad from them.
   const tile = new RegExp(`^tile-${seat}-`);
   if (phone.has(tile)) {
-    await walk(tile, new RegExp(`^(pad-${seat}|amount)-1$`));
+    await walk(tile);
+    if (phone.has(SECOND_PARTNER)) {
+      await walk(SECOND_PARTNER);
+    }
+    await walk(new RegExp(`^(pad-${seat}|amount)-1$`));
   }
   await walk(`open-sheet-${seat}`, /^damage-.*-enter$/, 'amount-1');
 };

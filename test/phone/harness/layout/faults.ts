@@ -13,6 +13,7 @@ import {
 import type {Rect, Size, View} from '../views';
 import type {AppWindow} from '../windows';
 import {boundsOf, boxInParent} from './geometry';
+import {measureText} from './text';
 
 /** Rounding to pixels moves an edge by less than this. */
 const TOLERANCE = 1;
@@ -43,6 +44,11 @@ const holds = (outer: Rect, inner: Rect): boolean =>
 
 const isEmpty = ({width, height}: Size) =>
   !(Math.min(width, height) >= TOLERANCE);
+
+/** One line may be taller than its box, as a font leaves room above and below its letters. */
+const wrapsOutOfBox = (text: View): boolean =>
+  measureText(text, text.frame.width).height >
+  Math.max(text.frame.height, measureText(text, Infinity).height) + TOLERANCE;
 
 /** Follows a part of a view outwards, to the first thing that cuts it. */
 const clipping = (
@@ -100,6 +106,9 @@ const faultOf = (view: View, window: AppWindow): string | undefined => {
   const control = isControl(view);
   if ((control || (isText(view) && textOf(view).trim())) && isEmpty(frame)) {
     return `has no size: ${sizeText(frame)}`;
+  }
+  if (isText(view) && wrapsOutOfBox(view)) {
+    return `wraps out of its box, ${sizeText(frame)}`;
   }
   const cut = control && clipping(boundsOf(view), view, window);
   return cut ? `is clipped: ${cut}` : undefined;

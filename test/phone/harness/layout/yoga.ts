@@ -3,6 +3,7 @@ import {isDetector, isHeader, isInput, isText} from '../views';
 import type {Props, Rect, ShadowNode} from '../views';
 import {PIXEL_RATIO} from '../windows';
 import type {AppWindow, Platform} from '../windows';
+import {applyStyle} from './styles';
 import {measureText} from './text';
 
 export interface Scene {
@@ -16,59 +17,6 @@ export type Frames = Record<number, Rect>;
 
 const HEADER_HEIGHT = {android: 56, ios: 54};
 const SWITCH = {width: 51, height: 31};
-
-const LENGTH =
-  /^(width|height|m(in|ax)(Width|Height)|flex(Grow|Shrink|Basis)?|aspectRatio)$/;
-const EDGED = /^(margin|padding|border(?=.*Width$))(.*?)(?:Width)?$/;
-const KEYWORDS: Partial<Record<string, keyof typeof Yoga>> = {
-  alignContent: 'Align',
-  alignItems: 'Align',
-  alignSelf: 'Align',
-  boxSizing: 'BoxSizing',
-  display: 'Display',
-  flexDirection: 'FlexDirection',
-  flexWrap: 'Wrap',
-  justifyContent: 'Justify',
-  overflow: 'Overflow',
-  position: 'PositionType',
-};
-
-const pascalCase = (words: unknown): string =>
-  String(words).replace(/(?:^|-)(.)/g, (_, letter) => letter.toUpperCase());
-
-/** Hands each style to its Yoga setter. Other props have none. */
-const applyStyle = (yoga: typeof Yoga, box: Yoga.Node, props: Props): void => {
-  const set = (name: string, ...args: unknown[]) =>
-    Reflect.get(box, `set${pascalCase(name)}`).apply(box, args);
-  const member = (group: keyof typeof Yoga, word: unknown) => {
-    const found = Reflect.get(
-      yoga[group],
-      pascalCase(word === 'nowrap' ? 'no-wrap' : word),
-    );
-    if (found === undefined) {
-      throw new Error(`Yoga has no ${group} called ${word}`);
-    }
-    return found;
-  };
-  for (const [name, value] of Object.entries(props)) {
-    if (value == null) {
-      continue;
-    }
-    const [, property, edge] = name.match(EDGED) ?? [];
-    const group = KEYWORDS[name];
-    if (property) {
-      set(property, member('Edge', edge || 'all'), value);
-    } else if (group) {
-      set(name === 'position' ? group : name, member(group, value));
-    } else if (/^(top|right|bottom|left|start|end|inset)$/.test(name)) {
-      set('position', member('Edge', name.replace('inset', 'all')), value);
-    } else if (/^(gap|rowGap|columnGap)$/.test(name)) {
-      set('gap', member('Gutter', name.slice(0, -3) || 'all'), value);
-    } else if (LENGTH.test(name)) {
-      set(name, value);
-    }
-  }
-};
 
 /** The sizes that the native side decides. */
 const nativeStyle = (node: ShadowNode, {window, platform}: Scene): Props => {
@@ -94,7 +42,8 @@ export const layOut = async (scene: Scene): Promise<Frames> => {
   const boxes = new Map<ShadowNode, Yoga.Node>();
   const build = (node: ShadowNode): Yoga.Node => {
     const box = yoga.default.Node.create(config);
-    applyStyle(yoga, box, {...node.props, ...nativeStyle(node, scene)});
+    applyStyle(yoga, box, node.props);
+    applyStyle(yoga, box, nativeStyle(node, scene));
     if (isText(node) || isInput(node)) {
       box.setMeasureFunc((width, mode) =>
         measureText(
