@@ -77,14 +77,15 @@ export const resize = (group: Group, playerCount: number): Group => {
   const was = draftOf(group);
   const seats = allSeats(group);
   const playing = seats.slice(0, was.playerCount);
+  const added = seats.slice(was.playerCount, playerCount);
   const hasMoved = ({name, person}: Seat) =>
+    name &&
     playing.some(one => one.person === person && isSameName(one.name, name));
-  const vacated = seats.slice(was.playerCount, playerCount).filter(hasMoved);
   return withDraft(group, {
     playerCount,
     layout: playerCount === was.playerCount ? was.layout : undefined,
     places: was.places.map((place, seat) =>
-      seats[seat].name && vacated.includes(seats[seat])
+      added.includes(seats[seat]) && hasMoved(seats[seat])
         ? {...place, name: ''}
         : place,
     ),

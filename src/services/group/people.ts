@@ -34,16 +34,21 @@ export const identify = (
   seats: readonly Seat[],
 ): Seat['person'][] => {
   const found: Seat['person'][] = seats.map(() => undefined);
-  const match = (fits: (seat: Seat, person: number) => boolean) =>
-    seats.forEach((seat, index) => {
-      found[index] ??= [...people.keys()].find(
-        person => !found.includes(person) && fits(seat, person),
+  const match = (fits: (seat: number, person: number) => boolean) =>
+    seats.forEach((_, seat) => {
+      found[seat] ??= [...people.keys()].find(
+        person => fits(seat, person) && !found.includes(person),
       );
     });
-  for (const isSame of [Object.is, isSameName]) {
-    const isNamed = (seat: Seat, person: number) =>
-      isSame(seat.name, people[person].name);
-    match((seat, person) => seat.person === person && isNamed(seat, person));
+  for (const keyOf of [(name: string) => name, nameKey]) {
+    const [typed, known] = [seats, people].map(list =>
+      list.map(({name}) => keyOf(name)),
+    );
+    const isNamed = (seat: number, person: number) =>
+      typed[seat] === known[person];
+    match(
+      (seat, person) => seats[seat].person === person && isNamed(seat, person),
+    );
     match(isNamed);
   }
   return found;
