@@ -59,6 +59,7 @@ test('a letter leads to Trample, and Back finds it again far down the list', asy
   await expect(async () => {
     await phone.box(phone.find('rule').last());
     expect(await link.count()).toBe(1);
+    await phone.swipe(link, 0, -40);
   }).toPass({intervals: [100]});
   await phone.tap(link);
   await expectFound(phone, '702.19');
