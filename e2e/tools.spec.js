@@ -36,7 +36,7 @@ test('a past game opens read-only, and a swipe alone deletes nothing', async ({
 }) => {
   const won = player =>
     longGame(5, player, {
-      kind: 'finish',
+      type: 'finish',
       outcome: {result: 'winner', winnerPlayerId: `p${player}`},
     });
   await phone.seed(await storedGames([won(1), won(2)]));
@@ -59,6 +59,18 @@ test('a past game opens read-only, and a swipe alone deletes nothing', async ({
   await phone.relaunch();
   await phone.tap('home-history');
   await expect(phone.find('past-game')).toHaveText([/^Player 1 wins/]);
+});
+
+test('a past game is deleted from its own page', async ({phone}) => {
+  const draw = {type: 'finish', outcome: {result: 'draw'}};
+  await phone.seed(await storedGames([longGame(5, 0, draw)]));
+  await phone.tap('home-history', 'past-game', 'delete-game');
+  await phone.back();
+  await expect(phone.find('confirm-yes')).toHaveCount(0);
+  await phone.tap('delete-game', 'confirm-yes');
+  await expect(phone.text('No past games')).toBeVisible();
+  await phone.back();
+  await expect(phone.find('home-new-game')).toBeVisible();
 });
 
 test('settings survive a restart and take effect', async ({phone}) => {

@@ -7,24 +7,25 @@ import type {Action} from '../game/play';
 import {createGame} from '../game/setup';
 import {openSession} from '../game/replay';
 import type {Game, Session, Setup} from '../game/types';
-import {gameKey} from '../services/gameArchive';
-import type {GameArchive} from '../services/gameArchive';
-import type {RecordProblem} from '../services/storage/records';
+import type {Flaw, GameArchive, LoadedGame} from '../services/games/archive';
+import {gameKey} from '../services/games/keys';
 import type {Device} from '../types/device';
 
 export interface GameState {
   /** The game being played, or the one that has just ended. */
   session?: Session;
-  /** Why the game that was being played could not be opened. */
-  problem?: RecordProblem;
+  /** What was wrong with the stored game that was being played. */
+  flaw?: Flaw;
 }
 
 export interface GameStore extends StoreApi<GameState> {
-  load(): Promise<void>;
+  /** Takes up the game that was being played. A damaged one goes on as a copy. */
+  restore(loaded: LoadedGame): void;
   /** Plays and saves an action. Says whether it changed anything. */
   dispatch(action: Action): boolean;
   /** A game still being played is finished as it stands, or discarded. */
   start(setup: Setup, current?: 'finish' | 'discard'): void;
+  removePast(key: string): Promise<void>;
 }
 
 export const activeGame = ({session}: GameState): Game | undefined =>
@@ -44,6 +45,14 @@ export const createGameStore = (
 ): GameStore => {
   const store = createStore<GameState>(() => ({}));
 
+  const newId = (): string => uuid({random: randomBytes(16)});
+  let lastSaved: Game | undefined;
+
+  const save = (game: Game): void => {
+    archive.save(game, lastSaved?.id === game.id ? lastSaved : undefined);
+    lastSaved = game;
+  };
+
   const dispatch = (action: Action): boolean => {
     const {session: was} = store.getState();
     const session =
@@ -53,16 +62,34 @@ export const createGameStore = (
       return false;
     }
     store.setState({session});
-    archive.save(session.game, was.game);
+    save(session.game);
     return true;
   };
 
   return {
     ...store,
     dispatch,
-    async load() {
-      const {value, problem} = await archive.loadActive();
-      store.setState({session: value && openSession(value), problem});
+    restore({value, ...flaw}) {
+      const game = value && flaw.gaps ? {...value, id: newId()} : value;
+      lastSaved = value;
+      store.setState({
+        session: game && openSession(game),
+        flaw: (flaw.problem ?? flaw.gaps) && flaw,
+      });
+    },
+    async removePast(key) {
+      const {session, flaw} = store.getState();
+      if (session && key === flaw?.key) {
+        // Until it is played on, a copy is not stored.
+        save(session.game);
+      }
+      await archive.remove(key);
+      if (key === flaw?.key) {
+        store.setState({flaw: undefined});
+      } else if (lastSaved && key === gameKey(lastSaved)) {
+        // The game that has just ended can still be reopened.
+        lastSaved = undefined;
+      }
     },
     start(setup, current = 'finish') {
       const {session} = store.getState();
@@ -74,13 +101,9 @@ export const createGameStore = (
           archive.remove(gameKey(session.game)).catch(() => {});
         }
       }
-      const game = createGame(
-        setup,
-        uuid({random: randomBytes(16)}),
-        Date.now(),
-      );
-      archive.save(game);
-      store.setState({session: openSession(game), problem: undefined});
+      const game = createGame(setup, newId(), Date.now());
+      save(game);
+      store.setState({session: openSession(game), flaw: undefined});
     },
   };
 };

@@ -1,10 +1,12 @@
 import {createStore} from 'zustand';
 import type {StoreApi} from 'zustand';
 import type {RecordProblem} from '../services/storage/records';
-import type {Slot} from '../services/storage/slot';
+import type {Found, Slot} from '../services/storage/slot';
 
 export interface SavedStore<T> extends StoreApi<T> {
-  load(): Promise<RecordProblem | undefined>;
+  /** Why what was stored could not be read, until it is saved again. */
+  problem: StoreApi<RecordProblem | undefined>;
+  restore(found: Found<T>): void;
   update(changes: Partial<T>): void;
 }
 
@@ -13,16 +15,18 @@ export const createSavedStore = <T extends object>(
   initial: T,
 ): SavedStore<T> => {
   const store = createStore<T>(() => initial);
+  const problem = createStore<RecordProblem | undefined>(() => undefined);
   return {
     ...store,
-    async load() {
-      const {value = initial, problem} = await slot.load();
-      store.setState(value);
-      return problem;
+    problem,
+    restore(found) {
+      store.setState(found.value ?? initial);
+      problem.setState(found.problem);
     },
     update(changes) {
       store.setState(changes);
       slot.save(store.getState());
+      problem.setState(undefined);
     },
   };
 };

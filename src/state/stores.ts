@@ -1,13 +1,13 @@
 import {createStore} from 'zustand';
 import type {StoreApi} from 'zustand';
-import {createGameArchive} from '../services/gameArchive';
-import type {GameArchive} from '../services/gameArchive';
+import {createGameArchive} from '../services/games/archive';
+import type {GameArchive} from '../services/games/archive';
 import {groupAfter} from '../services/group/follow';
 import {DEFAULT_GROUP, GroupSchema} from '../services/group/schema';
 import type {Group} from '../services/group/schema';
 import {DEFAULT_SETTINGS, SettingsSchema} from '../services/settings';
 import type {Settings} from '../services/settings';
-import type {RecordProblem} from '../services/storage/records';
+import {inTime} from '../services/storage/inTime';
 import {createSaver} from '../services/storage/saver';
 import {createSlot} from '../services/storage/slot';
 import type {Device} from '../types/device';
@@ -21,7 +21,6 @@ import type {SavedStore} from './savedStore';
 interface StorageState {
   phase: 'loading' | 'ready' | 'unreadable';
   saved: boolean;
-  preferencesProblem?: RecordProblem;
 }
 
 export interface Stores {
@@ -44,19 +43,23 @@ export const createStores = (device: Device): Stores => {
     phase: 'loading',
     saved: true,
   }));
-  const saver = createSaver(device.gameStorage, saved =>
-    storage.setState({saved}),
-  );
+  const saver = createSaver(device.gameStorage, result => {
+    const saved = result === 'saved';
+    if (saved === storage.getState().saved) {
+      return;
+    }
+    storage.setState({saved});
+    if (result === 'refused') {
+      // When the phone is full, cached cards give up their room to the game.
+      cards.clearCache();
+    }
+  });
   const archive = createGameArchive(saver);
   const games = createGameStore(archive, device.randomBytes);
-  const settings = createSavedStore(
-    createSlot(saver, 'settings', SettingsSchema),
-    DEFAULT_SETTINGS,
-  );
-  const group = createSavedStore(
-    createSlot(saver, 'group', GroupSchema),
-    DEFAULT_GROUP,
-  );
+  const settingsSlot = createSlot(saver, 'settings', SettingsSchema);
+  const settings = createSavedStore(settingsSlot, DEFAULT_SETTINGS);
+  const groupSlot = createSlot(saver, 'group', GroupSchema);
+  const group = createSavedStore(groupSlot, DEFAULT_GROUP);
 
   games.subscribe(({session}, was) => {
     if (
@@ -77,12 +80,22 @@ export const createStores = (device: Device): Stores => {
     ].flatMap(({artUrl}) => artUrl ?? []),
   );
 
-  // When the phone is full, cached cards give up their room to the game.
-  storage.subscribe(({saved}, was) => {
-    if (was.saved && !saved) {
-      cards.clearCache();
+  const open = async (): Promise<void> => {
+    const [storedSettings, storedGroup, game] = await Promise.all([
+      settingsSlot.load(),
+      groupSlot.load(),
+      archive.loadActive(),
+    ]);
+    // An answer that comes after a second try has opened the app is out of date.
+    if (storage.getState().phase !== 'ready') {
+      settings.restore(storedSettings);
+      group.restore(storedGroup);
+      if (game) {
+        games.restore(game);
+      }
+      storage.setState({phase: 'ready'});
     }
-  });
+  };
 
   return {
     device,
@@ -92,21 +105,12 @@ export const createStores = (device: Device): Stores => {
     cards,
     settings,
     group,
-    async load() {
-      try {
-        const [settingsProblem, groupProblem] = await Promise.all([
-          settings.load(),
-          group.load(),
-          games.load(),
-        ]);
-        storage.setState({
-          phase: 'ready',
-          preferencesProblem: settingsProblem ?? groupProblem,
-        });
-      } catch {
-        storage.setState({phase: 'unreadable'});
-      }
-    },
+    load: () =>
+      inTime(open()).catch(() => {
+        if (storage.getState().phase === 'loading') {
+          storage.setState({phase: 'unreadable'});
+        }
+      }),
     suspend: saver.flush,
     tick() {
       if (settings.getState().haptics) {

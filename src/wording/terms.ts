@@ -8,7 +8,6 @@ import type {
   Player,
   Profile,
 } from '../game/types';
-import type {RecordProblem} from '../services/storage/records';
 import type {IconName} from '../components/Icon';
 import {commanderName, nameOf} from './names';
 
@@ -30,12 +29,6 @@ export const REASON_NAMES: Record<EliminationReason, string> = {
   commander: 'commander damage',
   poison: 'poison',
   life: 'no life left',
-};
-
-export const PROBLEM_DETAILS: Record<RecordProblem, string> = {
-  damaged: 'The saved data is damaged. It has been kept as it is.',
-  newer:
-    'The data was saved by a newer version of Tallyward, and has been kept. Update the app.',
 };
 
 export const NEEDS_CONNECTION = 'Search needs a connection';

@@ -6,7 +6,7 @@ import {backFrom, openSession} from '../../src/game/replay';
 import {standings} from '../../src/game/standings';
 import {timeline} from '../../src/game/timeline';
 import {nextRedo, nextUndo} from '../../src/game/undo';
-import {createGameArchive} from '../../src/services/gameArchive';
+import {createGameArchive} from '../../src/services/games/archive';
 import {createSaver} from '../../src/services/storage/saver';
 import {describeRow} from '../../src/wording/describeEntry';
 import {memoryStorage} from '../support/memoryStorage';

@@ -7,7 +7,7 @@ import {openSession} from '../../src/game/replay';
 import {COMMANDER_INDEXES, COUNTERS} from '../../src/game/moves';
 import type {Counter, Gauge, HitOptions} from '../../src/game/moves';
 import type {Game, Session, Setup} from '../../src/game/types';
-import {createGameArchive} from '../../src/services/gameArchive';
+import {createGameArchive} from '../../src/services/games/archive';
 import {createSaver} from '../../src/services/storage/saver';
 import {memoryStorage} from './memoryStorage';
 

@@ -1,20 +1,31 @@
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import Notice from '../../components/Notice';
+import type {ListedGame} from '../../services/games/archive';
 import {useDeleteGame} from '../../state/pastGames';
+import {outcomeText} from '../../wording/terms';
+import {UNOPENABLE, gameCaption, playerNames} from './gameCaption';
 
 interface DeleteDialogProps {
-  gameKey: string;
-  onClose: () => void;
+  listed: ListedGame;
+  onCancel: () => void;
+  onDeleted: () => void;
 }
 
-const DeleteDialog = ({gameKey, onClose}: DeleteDialogProps) => {
+const DeleteDialog = ({
+  listed: {key, value: game},
+  onCancel,
+  onDeleted,
+}: DeleteDialogProps) => {
   const {mutate, isError} = useDeleteGame();
+  const which = game
+    ? [outcomeText(game), gameCaption(game), playerNames(game)].join('\n')
+    : UNOPENABLE;
   return (
     <Dialog
       title="Delete this game?"
-      message="Its result and its events can’t be brought back."
-      onCancel={onClose}>
+      message={`${which}\n\nIts result and its events can’t be brought back.`}
+      onCancel={onCancel}>
       {isError && (
         <Notice title="Couldn’t delete the game" detail="Try again." />
       )}
@@ -22,7 +33,7 @@ const DeleteDialog = ({gameKey, onClose}: DeleteDialogProps) => {
         testID="confirm-yes"
         tone="danger"
         label="Delete"
-        onPress={() => mutate(gameKey, {onSuccess: onClose})}
+        onPress={() => mutate(key, {onSuccess: onDeleted})}
       />
     </Dialog>
   );

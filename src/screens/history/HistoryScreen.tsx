@@ -3,6 +3,7 @@ import Screen from '../../components/Screen';
 import Tabs from '../../components/Tabs';
 import type {RouteProps} from '../../navigation/routes';
 import {useBackAction} from '../../navigation/useBackAction';
+import type {ListedGame} from '../../services/games/archive';
 import {activeGame} from '../../state/gameStore';
 import {useStores} from '../../state/hooks';
 import Correction from './Correction';
@@ -17,7 +18,7 @@ const HistoryScreen = ({navigation}: RouteProps<'History'>) => {
   const [tab, setTab] = useState<keyof typeof TABS>(
     activeGame(games.getState()) ? 'current' : 'past',
   );
-  const [deleting, setDeleting] = useState<string>();
+  const [deleting, setDeleting] = useState<ListedGame>();
   const [correcting, setCorrecting] = useState<string>();
   const open = useCallback(
     (gameKey: string) => navigation.navigate('PastGame', {gameKey}),
@@ -36,7 +37,13 @@ const HistoryScreen = ({navigation}: RouteProps<'History'>) => {
             onClose={() => setCorrecting(undefined)}
           />
         ) : (
-          deleting && <DeleteDialog gameKey={deleting} onClose={closeDialog} />
+          deleting && (
+            <DeleteDialog
+              listed={deleting}
+              onCancel={closeDialog}
+              onDeleted={closeDialog}
+            />
+          )
         )
       }>
       <Tabs

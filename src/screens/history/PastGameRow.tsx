@@ -3,55 +3,49 @@ import {StyleSheet, Text} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Button from '../../components/Button';
 import Row from '../../components/Row';
-import {PROBLEM_DETAILS, outcomeText} from '../../wording/terms';
-import type {ArchiveEntry} from '../../services/gameArchive';
+import type {ListedGame} from '../../services/games/archive';
 import {colors, common, space, type} from '../../theme';
-import {gameCaption} from './gameCaption';
+import {PROBLEM_DETAILS} from '../../wording/storage';
+import {outcomeText} from '../../wording/terms';
+import {UNOPENABLE, gameCaption, playerNames} from './gameCaption';
 
 interface PastGameRowProps {
-  entry: ArchiveEntry;
+  listed: ListedGame;
   onOpen: (key: string) => void;
-  onDelete: (key: string) => void;
+  onDelete: (game: ListedGame) => void;
 }
 
 const ACTIONS = [{name: 'delete', label: 'Delete'}];
 
-const unbroken = (name: string) => name.replace(/ /g, '\u00a0');
-
-const PastGameRow = ({
-  entry: {key, value: game, problem},
-  onOpen,
-  onDelete,
-}: PastGameRowProps) => (
-  <Swipeable
-    overshootRight={false}
-    childrenContainerStyle={styles.row}
-    renderRightActions={() => (
-      <Button
-        testID="past-game-delete"
-        tone="danger"
-        icon="delete"
-        label="Delete"
-        onPress={() => onDelete(key)}
-        style={styles.delete}
-      />
-    )}>
-    <Row
-      testID="past-game"
-      title={game ? outcomeText(game) : 'A game that can’t be opened'}
-      subtitle={game ? gameCaption(game) : PROBLEM_DETAILS[problem]}
-      accessibilityActions={ACTIONS}
-      onAccessibilityAction={() => onDelete(key)}
-      onPress={() => onOpen(key)}
-      style={common.ruled}>
-      {game && (
-        <Text style={type.caption}>
-          {game.players.map(({name}) => unbroken(name)).join(', ')}
-        </Text>
-      )}
-    </Row>
-  </Swipeable>
-);
+const PastGameRow = ({listed, onOpen, onDelete}: PastGameRowProps) => {
+  const {key, value: game, problem} = listed;
+  return (
+    <Swipeable
+      overshootRight={false}
+      childrenContainerStyle={styles.row}
+      renderRightActions={() => (
+        <Button
+          testID="past-game-delete"
+          tone="danger"
+          icon="delete"
+          label="Delete"
+          onPress={() => onDelete(listed)}
+          style={styles.delete}
+        />
+      )}>
+      <Row
+        testID="past-game"
+        title={game ? outcomeText(game) : UNOPENABLE}
+        subtitle={game ? gameCaption(game) : PROBLEM_DETAILS[problem]}
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={() => onDelete(listed)}
+        onPress={() => onOpen(key)}
+        style={common.ruled}>
+        {game && <Text style={type.caption}>{playerNames(game)}</Text>}
+      </Row>
+    </Swipeable>
+  );
+};
 
 const styles = StyleSheet.create({
   row: {backgroundColor: colors.ground},

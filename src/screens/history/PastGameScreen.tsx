@@ -1,54 +1,60 @@
-import {StyleSheet, Text, View} from 'react-native';
+import {useState} from 'react';
 import Awaiting from '../../components/Awaiting';
+import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
-import Standings from '../../components/Standings';
-import {PROBLEM_DETAILS, outcomeText} from '../../wording/terms';
-import {openSession} from '../../game/replay';
 import type {RouteProps} from '../../navigation/routes';
+import {useBackAction} from '../../navigation/useBackAction';
 import {usePastGame} from '../../state/pastGames';
-import {common, space, type} from '../../theme';
-import EventLog from './EventLog';
-import {gameCaption} from './gameCaption';
+import {PROBLEM_DETAILS} from '../../wording/storage';
+import DeleteDialog from './DeleteDialog';
+import PastGameLog from './PastGameLog';
 
-const PastGameScreen = ({route}: RouteProps<'PastGame'>) => {
+const PastGameScreen = ({route, navigation}: RouteProps<'PastGame'>) => {
   const query = usePastGame(route.params.gameKey);
+  const [deleting, setDeleting] = useState(false);
+  const closeDialog = () => setDeleting(false);
+
+  useBackAction(deleting, closeDialog);
+
   if (!query.data) {
     return <Awaiting query={query} failure="Couldn’t read this game" />;
   }
-  const {value: game, problem} = query.data;
-  if (problem) {
-    return (
-      <EmptyState
-        icon="file-alert-outline"
-        title="Couldn’t open this game"
-        detail={PROBLEM_DETAILS[problem]}
-      />
-    );
-  }
-  const session = openSession(game);
+  const {value: game, problem, gaps} = query.data;
+  const deleteButton = (
+    <Button
+      testID="delete-game"
+      tone="danger"
+      icon="delete"
+      label="Delete"
+      onPress={() => setDeleting(true)}
+    />
+  );
   return (
-    <Screen>
-      <EventLog
-        session={session}
-        header={
-          <View style={[common.card, common.padded, styles.summary]}>
-            <View>
-              <Text role="heading" style={type.title}>
-                {outcomeText(game)}
-              </Text>
-              <Text style={type.caption}>{gameCaption(game)}</Text>
-            </View>
-            <Standings session={session} />
-          </View>
-        }
-      />
+    <Screen
+      dialog={
+        deleting && (
+          <DeleteDialog
+            listed={query.data}
+            onCancel={closeDialog}
+            onDeleted={() => navigation.popTo('History')}
+          />
+        )
+      }>
+      {problem ? (
+        <EmptyState
+          icon="file-alert-outline"
+          title="Couldn’t open this game"
+          detail={PROBLEM_DETAILS[problem]}>
+          {deleteButton}
+        </EmptyState>
+      ) : (
+        <PastGameLog game={game} gaps={gaps}>
+          {deleteButton}
+        </PastGameLog>
+      )}
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  summary: {marginHorizontal: space.lg},
-});
 
 export default PastGameScreen;

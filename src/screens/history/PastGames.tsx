@@ -1,12 +1,13 @@
 import Awaiting from '../../components/Awaiting';
 import EmptyState from '../../components/EmptyState';
 import List from '../../components/List';
+import type {ListedGame} from '../../services/games/archive';
 import {usePastGames} from '../../state/pastGames';
 import PastGameRow from './PastGameRow';
 
 interface PastGamesProps {
   onOpen: (key: string) => void;
-  onDelete: (key: string) => void;
+  onDelete: (game: ListedGame) => void;
 }
 
 const PastGames = (actions: PastGamesProps) => {
@@ -23,7 +24,7 @@ const PastGames = (actions: PastGamesProps) => {
   return (
     <List
       data={query.data}
-      renderItem={({item}) => <PastGameRow entry={item} {...actions} />}
+      renderItem={({item}) => <PastGameRow listed={item} {...actions} />}
       onEndReached={() =>
         query.hasNextPage && query.fetchNextPage({cancelRefetch: false})
       }

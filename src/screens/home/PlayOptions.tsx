@@ -1,12 +1,9 @@
 import {Text, View} from 'react-native';
-import {useStore} from 'zustand';
 import Button from '../../components/Button';
-import Notice from '../../components/Notice';
-import {PROBLEM_DETAILS} from '../../wording/terms';
 import {useGameWhileFocused} from '../../navigation/useGameWhileFocused';
-import {useStores} from '../../state/hooks';
 import {common, type} from '../../theme';
 import ResumeCard from './ResumeCard';
+import StorageNotices from './StorageNotices';
 
 interface PlayOptionsProps {
   onResume: () => void;
@@ -14,26 +11,11 @@ interface PlayOptionsProps {
 }
 
 const PlayOptions = ({onResume, onNewGame}: PlayOptionsProps) => {
-  const {session, problem} = useGameWhileFocused();
-  const preferencesProblem = useStore(
-    useStores().storage,
-    state => state.preferencesProblem,
-  );
+  const {session} = useGameWhileFocused();
   const active = session?.game.status === 'active';
   return (
     <View style={common.stack}>
-      {problem && (
-        <Notice
-          title="Couldn’t open your last game"
-          detail={PROBLEM_DETAILS[problem]}
-        />
-      )}
-      {preferencesProblem && (
-        <Notice
-          title="Couldn’t read your preferences"
-          detail={PROBLEM_DETAILS[preferencesProblem]}
-        />
-      )}
+      <StorageNotices />
       {active ? (
         <ResumeCard session={session} onPress={onResume} />
       ) : (

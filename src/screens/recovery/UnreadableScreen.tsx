@@ -1,10 +1,11 @@
+import {useMutation} from '@tanstack/react-query';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import {useStores} from '../../state/hooks';
 
 const UnreadableScreen = () => {
-  const {load} = useStores();
+  const {mutate, isPending} = useMutation({mutationFn: useStores().load});
   return (
     <Screen bare>
       <EmptyState
@@ -14,8 +15,9 @@ const UnreadableScreen = () => {
         <Button
           testID="recover"
           tone="primary"
-          label="Try again"
-          onPress={load}
+          label={isPending ? 'Trying…' : 'Try again'}
+          disabled={isPending}
+          onPress={() => mutate()}
         />
       </EmptyState>
     </Screen>

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import {cleanName, defaultName} from '../../game/names';
 import type {Profile} from '../../game/types';
-import {ProfileSchema} from '../gameSchemas';
+import {ProfileSchema} from '../games/schemas';
 import {fold} from '../text';
 import type {Group, Seat} from './schema';
 

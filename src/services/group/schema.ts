@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import {FORMAT_LIFE, MAX_PLAYERS} from '../../game/setup';
 import {PLAYER_COLORS} from '../../playerColors';
-import {ProfileSchema} from '../gameSchemas';
+import {ProfileSchema} from '../games/schemas';
 
 const index = v.pipe(v.number(), v.integer(), v.minValue(0));
 const arrangement = {

@@ -1,12 +1,13 @@
 import type {KeyValueStorage} from '../../types/device';
+import {openDatabase} from './database';
+import {NoAnswer, inTime} from './inTime';
 import {encodeRecord} from './records';
 
 const RETRY_MS = 2000;
-/** SQLite on older Android takes at most 999 keys in a query. */
-const KEYS_PER_QUERY = 500;
 
 /** The text to store, made only when it is written; null removes the key. */
-type Change = (() => string) | null;
+type Unsaved = (() => string) | null;
+type Batch = (readonly [key: string, text: Unsaved])[];
 
 /** The one writer of a database. Reads through it see changes that are not stored yet. */
 export interface Saver {
@@ -16,55 +17,71 @@ export interface Saver {
   remove(keys: string[]): void;
   read(keys: string[]): Promise<(string | null)[]>;
   keys(): Promise<string[]>;
+  /** Ends when everything is stored, or storing it has failed for now. */
   flush(): Promise<void>;
 }
 
-const inBatches = (keys: string[]): string[][] =>
-  Array.from({length: Math.ceil(keys.length / KEYS_PER_QUERY)}, (_, batch) =>
-    keys.slice(batch * KEYS_PER_QUERY, (batch + 1) * KEYS_PER_QUERY),
-  );
-
+/** `onResult` hears of each failure, and when nothing is left to store. */
 export const createSaver = (
   storage: KeyValueStorage,
-  onResult: (saved: boolean) => void,
+  onResult: (result: 'saved' | 'refused' | 'unanswered') => void,
 ): Saver => {
-  const unsaved = new Map<string, Change>();
+  const database = openDatabase(storage);
+  const unsaved = new Map<string, Unsaved>();
   let writing: Promise<void> | undefined;
   let retry: ReturnType<typeof setTimeout> | undefined;
 
-  const writeBatch = async (): Promise<void> => {
-    const batch = [...unsaved];
-    const entries = batch.flatMap(([key, text]) =>
-      text ? [[key, text()]] : [],
-    );
-    if (entries.length > 0) {
-      await storage.setMany(Object.fromEntries(entries));
-    }
-    for (const keys of inBatches(
-      batch.flatMap(([key, text]) => (text ? [] : key)),
-    )) {
-      await storage.removeMany(keys);
-    }
-    for (const [key, written] of batch) {
-      if (unsaved.get(key) === written) {
+  const markSaved = (batch: Batch): void => {
+    for (const [key, text] of batch) {
+      if (unsaved.get(key) === text) {
         unsaved.delete(key);
       }
     }
+    if (unsaved.size === 0) {
+      onResult('saved');
+    }
+  };
+
+  /** Says whether the batch was stored in time. One that is stored later still counts as saved. */
+  const follow = (batch: Batch, storing: Promise<void>): Promise<boolean> =>
+    inTime(storing.then(() => markSaved(batch))).then(
+      () => true,
+      error => {
+        if (unsaved.size > 0) {
+          onResult(error instanceof NoAnswer ? 'unanswered' : 'refused');
+        }
+        return false;
+      },
+    );
+
+  const writeAll = (): Promise<boolean> | false => {
+    const batch = Array.from(unsaved).flatMap(([key, text]) =>
+      text ? [[key, text] as const] : [],
+    );
+    const texts = Object.fromEntries(batch.map(([key, text]) => [key, text()]));
+    return batch.length > 0 && follow(batch, database.write(texts));
+  };
+
+  const removeAll = (): Promise<boolean> | false => {
+    const batch = Array.from(unsaved).filter(([, text]) => !text);
+    const keys = batch.map(([key]) => key);
+    return batch.length > 0 && follow(batch, database.remove(keys));
   };
 
   const drain = async (): Promise<void> => {
     clearTimeout(retry);
     // The rest of this turn's changes join the batch, and React draws them first.
     await Promise.resolve();
-    try {
-      while (unsaved.size > 0) {
-        await writeBatch();
+    while (unsaved.size > 0) {
+      const wrote = await writeAll();
+      // On a full phone, removing is what lets the next write through.
+      const removed = await removeAll();
+      if (!wrote && !removed) {
+        retry = setTimeout(flush, RETRY_MS);
+        break;
       }
-    } catch {
-      retry = setTimeout(flush, RETRY_MS);
     }
     writing = undefined;
-    onResult(unsaved.size === 0);
   };
 
   const flush = async (): Promise<void> => {
@@ -74,9 +91,9 @@ export const createSaver = (
     await writing;
   };
 
-  const change = (key: string, text: Change): void => {
+  const change = (key: string, text: Unsaved): void => {
     unsaved.set(key, text);
-    flush();
+    writing ??= drain();
   };
 
   return {
@@ -86,21 +103,19 @@ export const createSaver = (
     remove: keys => keys.forEach(key => change(key, null)),
     async read(keys) {
       const pending = new Map(unsaved);
-      const batches = await Promise.all(
-        inBatches(keys).map(batch => storage.getMany(batch)),
-      );
-      const stored: Record<string, string | null> = Object.assign(
-        {},
-        ...batches,
-      );
-      return keys.map(
-        key => (pending.has(key) ? pending.get(key)?.() : stored[key]) ?? null,
+      const stored = await database.read(keys);
+      return keys.map((key, index) =>
+        pending.has(key) ? (pending.get(key)?.() ?? null) : stored[index],
       );
     },
     async keys() {
       const pending = new Map(unsaved);
-      const all = new Set([...(await storage.getAllKeys()), ...pending.keys()]);
-      return [...all].filter(key => pending.get(key) !== null);
+      const stored = await database.keys();
+      return pending.size === 0
+        ? stored
+        : Array.from(new Set([...stored, ...pending.keys()])).filter(
+            key => pending.get(key) !== null,
+          );
     },
   };
 };

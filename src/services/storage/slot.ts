@@ -3,10 +3,15 @@ import {decodeRecord} from './records';
 import type {RecordProblem} from './records';
 import type {Saver} from './saver';
 
+/** Neither a value nor a problem means that nothing was ever stored. */
+export interface Found<T> {
+  value?: T;
+  problem?: RecordProblem;
+}
+
 /** A record under a fixed key. One that cannot be read is set aside before the key is used again. */
 export interface Slot<T> {
-  /** Neither a value nor a problem means that nothing was ever stored. */
-  load(): Promise<{value?: T; problem?: RecordProblem}>;
+  load(): Promise<Found<T>>;
   save(value: T): void;
 }
 

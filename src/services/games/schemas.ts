@@ -1,9 +1,9 @@
 import * as v from 'valibot';
-import {DRAIN_GAINS} from '../game/moves';
-import {MAX_PLAYERS} from '../game/setup';
-import {FORMATS, RESULTS} from '../game/types';
-import type {GameEvent, GameSummary, Profile} from '../game/types';
-import type {Fits, Shape} from '../types/schema';
+import {DRAIN_GAINS} from '../../game/moves';
+import {MAX_PLAYERS} from '../../game/setup';
+import {FORMATS, RESULTS} from '../../game/types';
+import type {GameEvent, GameSummary, Profile} from '../../game/types';
+import type {Fits, Shape} from '../../types/schema';
 import {
   byType,
   cell,
@@ -19,7 +19,7 @@ import {
   stamp,
   text,
   time,
-} from './games/fields';
+} from './fields';
 
 export const ProfileSchema = v.object({
   name: text,
