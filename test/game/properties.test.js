@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {commandersOf, keywordsOf, lastHit} from '../../src/game/commanders';
 import {eliminationReason} from '../../src/game/elimination';
 import {lethalAmounts} from '../../src/game/forecast';
+import {COUNTERS, FLAGS} from '../../src/game/moves';
 import {backFrom, openSession} from '../../src/game/replay';
 import {standings} from '../../src/game/standings';
 import {timeline} from '../../src/game/timeline';
@@ -25,6 +26,13 @@ const AMOUNTS = Array.from({length: 21}, (_, index) => index + 1);
 const forAllGames = (check, ...more) =>
   fc.assert(fc.property(randomGames, ...more, check), RUNS);
 
+const valuesOf = tally => ({
+  ...Object.fromEntries(
+    ['life', ...COUNTERS, ...FLAGS].map(field => [field, tally[field]]),
+  ),
+  ...tally.commanderDamage,
+});
+
 const unplayed = game => playBoth({...game, turns: []}).table.session;
 
 test('the core matches the model after every action', () => {
@@ -34,26 +42,7 @@ test('the core matches the model after every action', () => {
     const commanders = ids.flatMap(id => commandersOf(id, true));
     const places = standings(session);
     const actual = {
-      players: ids.map(id => {
-        const {
-          life,
-          poison,
-          experience,
-          storm,
-          conceded,
-          cantLose,
-          commanderDamage,
-        } = tallies[id];
-        return {
-          life,
-          poison,
-          experience,
-          storm,
-          conceded,
-          cantLose,
-          ...commanderDamage,
-        };
-      }),
+      players: ids.map(id => valuesOf(tallies[id])),
       out: ids.map(id => eliminationReason(tallies[id])),
       places: ids.map(id => places.find(({player}) => player.id === id).place),
       commanders: commanders.map(one => ({
