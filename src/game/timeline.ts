@@ -5,12 +5,13 @@ import {backFrom} from './replay';
 import type {Entry, Session} from './types';
 
 /** A row of History. */
-export type TimelineRow = {key: string; entry: Entry} & (
-  | {
-      type: 'event';
-      /** The event to correct from this row, if there is one. */
-      correctId?: string;
-    }
+export type TimelineRow = {
+  key: string;
+  entry: Entry;
+  /** The event to correct from this row, if there is one. */
+  correctId?: string;
+} & (
+  | {type: 'event'}
   /** The entry put this player out, changed the reason, or brought them back in. */
   | {type: 'eliminated'; playerId: string}
 );
@@ -26,6 +27,8 @@ function* rowsOf({game, latest}: Session): Generator<TimelineRow, undefined> {
   let open = game.status === 'active';
   for (const entry of backFrom(latest)) {
     const {event, move, before, after} = entry;
+    open &&= !isResetInEffect(entry);
+    const correctId = open ? correctIdOf(entry) : undefined;
     for (const {id} of move.type === 'reset' ? [] : game.players) {
       if (
         before[id] !== after[id] &&
@@ -36,12 +39,11 @@ function* rowsOf({game, latest}: Session): Generator<TimelineRow, undefined> {
           key: `${event.id}/${id}`,
           entry,
           playerId: id,
+          correctId,
         };
       }
     }
-    open &&= !isResetInEffect(entry);
     if (move.type !== 'keywords') {
-      const correctId = open ? correctIdOf(entry) : undefined;
       yield {type: 'event', key: event.id, entry, correctId};
     }
   }

@@ -44,8 +44,11 @@ export const attackersOf = (
       return {commander, owner, label};
     }),
   );
-  const labels = labelsOf(all.map(({label}) => label));
-  const ownerLabels = labelsOf(players.map(({name}) => name));
+  // An owner's label can stand beside another player's commander's.
+  const labels = labelsOf([
+    ...all.map(({label}) => label),
+    ...players.map(({name}) => name),
+  ]);
   const attackers = all.map(({commander, owner, label}, index): Attacker => {
     const hasTwin = all.some(
       (other, place) =>
@@ -56,7 +59,7 @@ export const attackersOf = (
       owner,
       name: commanderName(players, commander),
       labels: labels[index],
-      ownerLabels: ownerLabels[owner.seat],
+      ownerLabels: labels[all.length + owner.seat],
       pips: hasTwin ? commander.commanderIndex + 1 : 0,
     };
   });

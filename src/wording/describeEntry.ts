@@ -1,6 +1,8 @@
 import {replacedBy} from '../game/corrections';
 import {sumOf} from '../game/dice';
+import {shiftOf} from '../game/effects';
 import {eliminationReason} from '../game/elimination';
+import {lifeOf} from '../game/gauges';
 import {isChange, isSameMove} from '../game/moves';
 import type {Change, Correction, Effect} from '../game/moves';
 import {exitOf} from '../game/standings';
@@ -119,11 +121,16 @@ const describeCorrection = (
 export const describeEntry = (entry: Entry, players: Players): Description => {
   const {move, effects} = entry;
   if (isChange(move)) {
-    return {
-      playerId: move.playerId,
-      what: headline(move, players),
-      details: effects.map(effect => effectLine(effect, move, players)),
-    };
+    const {playerId} = move;
+    const details = effects.map(effect => effectLine(effect, move, players));
+    if (
+      move.type === 'commander' &&
+      entry.inEffect &&
+      !shiftOf(effects, lifeOf(playerId))
+    ) {
+      details.splice(1, 0, `Life stays at ${entry.after[playerId].life}`);
+    }
+    return {playerId, what: headline(move, players), details};
   }
   if (move.type === 'correction') {
     return describeCorrection(entry, move, players);

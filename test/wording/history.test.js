@@ -28,12 +28,18 @@ test.each([
     {lifelink: true, controllerId: 'p3'},
     '0 → 6 from Bo’s commander, lifelink to Cy | Life 40 → 34 | Cy: 40 → 46',
   ],
-  [{infect: true}, '0 → 6 from Bo’s commander, infect | Poison 0 → 6'],
+  [
+    {infect: true},
+    '0 → 6 from Bo’s commander, infect | Life stays at 40 | Poison 0 → 6',
+  ],
   [
     {toxic: 2},
     '0 → 6 from Bo’s commander, toxic 2 | Life 40 → 34 | Poison 0 → 2',
   ],
-  [{noLifeLoss: true}, '0 → 6 from Bo’s commander, no life loss'],
+  [
+    {noLifeLoss: true},
+    '0 → 6 from Bo’s commander, no life loss | Life stays at 40',
+  ],
 ])('a hit with %j shows each number that it moved', (options, details) => {
   expect(rows(seated().add(cell(1, 2), 6, options))).toEqual([
     `p1 | Commander damage +6 | ${details}`,

@@ -1,9 +1,9 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet, Text, View} from 'react-native';
+import {StyleSheet, Text, View} from 'react-native';
 import Button from '../../components/Button';
 import {NEEDS_CONNECTION} from '../../wording/terms';
 import {SCAN_FRAME} from '../../services/scan/frame';
 import {colors, common, radius, space, type} from '../../theme';
+import {useAnnouncement} from '../../touch/screenReader';
 import type {Scanner} from './useScanner';
 
 interface ScanOverlayProps {
@@ -19,11 +19,7 @@ const MESSAGES = {
 };
 
 const ScanOverlay = ({scanner: {title, status, lookUp}}: ScanOverlayProps) => {
-  useEffect(() => {
-    if (status) {
-      AccessibilityInfo.announceForAccessibility(MESSAGES[status]);
-    }
-  }, [status]);
+  useAnnouncement(status && MESSAGES[status]);
   return (
     <View style={[StyleSheet.absoluteFill, styles.through]}>
       <View style={[common.fill, styles.side, styles.above]}>

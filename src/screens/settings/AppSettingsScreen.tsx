@@ -12,6 +12,7 @@ import SwitchRow from '../../components/SwitchRow';
 import type {RouteProps} from '../../navigation/routes';
 import {useStores} from '../../state/hooks';
 import {colors, common, type} from '../../theme';
+import {useAnnouncement} from '../../touch/screenReader';
 
 const CACHE_STATES = {
   idle: {
@@ -31,6 +32,7 @@ const AppSettingsScreen = ({navigation}: RouteProps<'Settings'>) => {
   const {settings, cards} = useStores();
   const {defaultFormat, keepAwake, haptics} = useStore(settings);
   const [cache, setCache] = useState<keyof typeof CACHE_STATES>('idle');
+  useAnnouncement(cache === 'idle' ? undefined : CACHE_STATES[cache].text);
   return (
     <Screen>
       <Page>
@@ -65,7 +67,6 @@ const AppSettingsScreen = ({navigation}: RouteProps<'Settings'>) => {
             testID="settings-clear-cache"
             title="Clear cache"
             subtitle={CACHE_STATES[cache].text}
-            aria-live="polite"
             trailing={
               <Icon name={CACHE_STATES[cache].icon} color={colors.textMuted} />
             }

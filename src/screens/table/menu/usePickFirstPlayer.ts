@@ -1,5 +1,7 @@
+import {useShallow} from 'zustand/react/shallow';
 import {rollDice} from '../../../game/dice';
-import {usePlayers, useStores} from '../../../state/hooks';
+import {survivorIds} from '../../../game/elimination';
+import {usePlayers, useSession, useStores} from '../../../state/hooks';
 import {announce} from '../../../touch/screenReader';
 import {useOverlays} from '../overlays';
 
@@ -7,7 +9,11 @@ import {useOverlays} from '../overlays';
 export const usePickFirstPlayer = (): (() => void) => {
   const {device, games, tick} = useStores();
   const overlays = useOverlays();
-  const players = usePlayers();
+  const everyone = usePlayers();
+  const playing = useSession(useShallow(({tallies}) => survivorIds(tallies)));
+  const players = everyone.filter(
+    ({id}) => playing.length === 0 || playing.includes(id),
+  );
   return () => {
     const [roll] = rollDice(players.length, 1, device.randomBytes);
     overlays.setState({menu: undefined, firstSeat: roll - 1});
