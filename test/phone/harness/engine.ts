@@ -19,6 +19,11 @@ const compile = (filename: string): vm.Script => {
   return script;
 };
 
+const processorMs = (): number => {
+  const {user, system} = process.cpuUsage();
+  return (user + system) / 1000;
+};
+
 /** The app's JavaScript thread: a bare context with none of Node's globals, on a virtual clock. */
 export class Engine {
   readonly clock = new Clock();
@@ -27,7 +32,7 @@ export class Engine {
   });
   /** What the app has logged as an error, or reported as an exception. */
   readonly errors: string[] = [];
-  /** The real time that the app's script has taken so far. */
+  /** The processor time that the app's script has taken so far. */
   scriptMs = 0;
   private work: Promise<void>[] = [];
 
@@ -52,11 +57,11 @@ export class Engine {
   }
 
   /** Calls into the app, and runs the microtasks that follow. */
-  run(task: () => void = () => {}): void {
-    const start = performance.now();
+  run(task: () => void): void {
+    const start = processorMs();
     task();
     RUN_MICROTASKS.runInContext(this.global);
-    this.scriptMs += performance.now() - start;
+    this.scriptMs += processorMs() - start;
   }
 
   load(bundle: string): void {

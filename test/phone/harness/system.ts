@@ -82,7 +82,9 @@ export class System {
     const end = engine.clock.now + ms;
     let task: (() => void) | undefined;
     do {
-      engine.run(task);
+      if (task) {
+        engine.run(task);
+      }
       await engine.idle();
       if (engine.errors.length > 0) {
         throw new Error(

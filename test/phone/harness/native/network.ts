@@ -18,6 +18,7 @@ const readBlob = async ({blobId}: {blobId: string}) => blobId;
 /** Answers every request from the preview's sample cards. Nothing leaves the process. */
 export class Network {
   online = true;
+  service = askScryfall;
   readonly requests: SentRequest[] = [];
   readonly modules: Record<string, object>;
 
@@ -54,7 +55,7 @@ export class Network {
     const local = url.startsWith('file:');
     const {status, body} = local
       ? {status: 200, body: CACHED_IMAGE}
-      : await askScryfall(url);
+      : await this.service(url);
     engine.later(() => {
       const error = local || this.online ? null : 'No connection';
       if (!error) {
