@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {TOUCH, colors, common, radius, type} from '../theme';
+import {TOUCH, colors, radius, type} from '../theme';
 import HoldArea from '../touch/HoldArea';
 import type {Steppable} from '../touch/hold';
 import {fitText} from '../wording/textFit';
@@ -50,7 +50,6 @@ const Stepper = ({
         style={[
           type.number,
           type.centred,
-          common.grow,
           {color, fontSize, minWidth: VALUE_WIDTH * scale},
         ]}>
         {value}
@@ -64,6 +63,7 @@ const styles = StyleSheet.create({
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     borderRadius: radius.control,
     backgroundColor: colors.raised,
   },

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {createStore, useStore} from 'zustand';
 import Label from '../../components/Label';
 import {useScale} from '../../components/scale';
 import {forecast, isLethal} from '../../game/forecast';
@@ -44,8 +45,11 @@ const watched = (draft: Draft): {unit: string; gauges: Gauge[]} => {
 
 const Keypad = ({request, size, onAnswer}: KeypadProps) => {
   const session = useSession(whole => whole);
-  const [digits, setDigits] = useState('');
-  const [refused, setRefused] = useState(false);
+  // In a store, since two thumbs can lift before a redraw.
+  const [typed] = useState(() =>
+    createStore(() => ({digits: '', refused: false})),
+  );
+  const {digits, refused} = useStore(typed);
   const displayHeight = DISPLAY * useScale();
 
   const move = answerTo(session.tallies, request, Number(digits));
@@ -61,14 +65,17 @@ const Keypad = ({request, size, onAnswer}: KeypadProps) => {
   const warning = refused ? `Up to ${MAX_DIGITS} digits` : lethal && 'Lethal';
   useAnnouncement(digits && `${digits}. ${warning || unit} ${result}`);
 
-  const edit = (next: string) => {
-    setRefused(next.length > MAX_DIGITS);
-    setDigits(next.slice(0, MAX_DIGITS));
+  const edit = (change: (was: string) => string) => {
+    const next = change(typed.getState().digits);
+    typed.setState({
+      digits: next.slice(0, MAX_DIGITS),
+      refused: next.length > MAX_DIGITS,
+    });
   };
   const key = (digit: string): PadKey => ({
     testID: `key-${digit}`,
     text: digit,
-    onPress: () => edit(String(Number(digits + digit))),
+    onPress: () => edit(was => String(Number(was + digit))),
   });
   const keys: PadKey[] = [
     ...[...'123456789'].map(key),
@@ -76,14 +83,16 @@ const Keypad = ({request, size, onAnswer}: KeypadProps) => {
       testID: 'key-delete',
       text: 'Delete digit',
       icon: 'backspace-outline',
-      onPress: () => edit(digits.slice(0, -1)),
+      onPress: () => edit(was => was.slice(0, -1)),
     },
     key('0'),
     {
       testID: 'key-ok',
       text: 'OK',
       tone: digits ? 'primary' : 'idle',
-      onPress: digits ? () => onAnswer(Number(digits)) : undefined,
+      onPress: digits
+        ? () => onAnswer(Number(typed.getState().digits))
+        : undefined,
     },
   ];
 

@@ -3,6 +3,7 @@ import FittedText from '../../components/FittedText';
 import Pips from '../../components/Pips';
 import {usePlayers} from '../../state/hooks';
 import {common, space} from '../../theme';
+import {useAnnouncement} from '../../touch/screenReader';
 import type {Attacker} from '../../wording/attackers';
 import {fitText, fitWording} from '../../wording/textFit';
 import {padTitle} from './padWording';
@@ -18,6 +19,8 @@ interface PadTitleProps {
 /** Who does what to whom, with an attacker on its owner's colour. */
 const PadTitle = ({draft, attacker, width, fontSize}: PadTitleProps) => {
   const title = padTitle(draft, usePlayers());
+  const spoken = attacker ? `${attacker.name} ${title}` : title;
+  useAnnouncement(spoken);
   const {labels = ['']} = attacker ?? {};
   const label =
     labels.find(one => fitText(one, width * 0.45, fontSize) === fontSize) ??
@@ -27,11 +30,7 @@ const PadTitle = ({draft, attacker, width, fontSize}: PadTitleProps) => {
       .fontSize,
   };
   return (
-    <View
-      accessible
-      role="heading"
-      aria-label={attacker ? `${attacker.name} ${title}` : title}
-      style={styles.line}>
+    <View accessible role="heading" aria-label={spoken} style={styles.line}>
       {attacker && (
         <View
           style={[

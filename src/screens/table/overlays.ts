@@ -80,10 +80,16 @@ export const createOverlays = (seating: Seating, area: Box): Overlays => {
     area,
     ...NOTHING_OPEN,
   }));
+  let newestFirst: number[] = [];
+  const touch = (seat: number): void => {
+    newestFirst = [seat, ...newestFirst.filter(other => other !== seat)];
+  };
   const overlays: Overlays = {
     ...store,
-    setPad: (seat, request) =>
-      store.setState(({pads}) => ({pads: {...pads, [seat]: request}})),
+    setPad(seat, request) {
+      touch(seat);
+      store.setState(({pads}) => ({pads: {...pads, [seat]: request}}));
+    },
     openSheet(sheet) {
       const state = store.getState();
       const choice = sheetPlaces(
@@ -135,15 +141,16 @@ export const createOverlays = (seating: Seating, area: Box): Overlays => {
     setMenu: menu => store.setState({menu}),
     back() {
       const {menu, sheets, pads} = store.getState();
-      const sheet = sheets[sheets.length - 1];
-      const [seat, pad] =
-        Object.entries(pads).find(([, request]) => request) ?? [];
+      const sheetOf = (seat: number) =>
+        sheets.find(sheet => sheet.seat === seat);
+      const [seat] = newestFirst.filter(one => sheetOf(one) ?? pads[one]);
+      const [sheet, pad] = [sheetOf(seat), pads[seat]];
       if (menu) {
         overlays.setMenu(menu === 'menu' ? undefined : 'menu');
       } else if (sheet) {
         overlays.backInSheet(sheet);
       } else if (pad) {
-        overlays.setPad(Number(seat), stepBack(pad));
+        overlays.setPad(seat, stepBack(pad));
       } else {
         overlays.setMenu('menu');
       }

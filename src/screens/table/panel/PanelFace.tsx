@@ -1,3 +1,4 @@
+import {useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import FittedText from '../../../components/FittedText';
 import {eliminationReason} from '../../../game/elimination';
@@ -5,7 +6,8 @@ import type {Player} from '../../../game/types';
 import type {Box, Size} from '../../../geometry';
 import {useSession} from '../../../state/hooks';
 import {colors, common, space} from '../../../theme';
-import {artCredit} from '../../../wording/terms';
+import {announce} from '../../../touch/screenReader';
+import {REASON_NAMES, artCredit} from '../../../wording/terms';
 import {fitText, fitWording} from '../../../wording/textFit';
 import {useOverlay} from '../overlays';
 import type {ControlPlan} from './controlPlan';
@@ -46,6 +48,16 @@ const PanelFace = ({player, size, controls, onArt}: PanelFaceProps) => {
     plan.name.width - (onArt ? space.sm : 0),
     plan.name.height * 0.78,
   );
+
+  const spokenReason = useRef(reason);
+  useEffect(() => {
+    if (reason !== spokenReason.current) {
+      spokenReason.current = reason;
+      announce(
+        `${name} is ${reason ? `out: ${REASON_NAMES[reason]}` : 'back in'}`,
+      );
+    }
+  }, [name, reason]);
 
   const mark = (sign: string, box: Box) => (
     <FittedText
