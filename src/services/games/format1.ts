@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {lifeOf} from '../../game/gauges';
+import {cellOf, lifeOf} from '../../game/gauges';
 import type {Effect, Move} from '../../game/moves';
 import type {GameEvent} from '../../game/types';
 import type {Schema} from '../../types/schema';
@@ -36,46 +36,66 @@ const StoredEvent = byType([
   v.object({...stamp, ...reset}),
 ]);
 
-const upgrade = ({
-  id,
-  at,
-  undone,
-  redoable,
-  ...body
-}: v.InferOutput<typeof StoredEvent>): GameEvent => {
-  const eventOf = (move: Move, undoneEffects: Effect[]): GameEvent =>
-    undone
-      ? {id, at, move, undone, undoneEffects, redoable}
-      : {id, at, move, undone};
+type Stored = v.InferOutput<typeof StoredEvent>;
 
-  if ('lives' in body) {
-    const {type, playerId, lives} = body;
-    const loss = {
-      playerId,
-      amount: lives[0].before - lives[0].after,
-      victimIds: lives
-        .map(life => life.playerId)
-        .filter(victimId => victimId !== playerId),
-    };
-    return eventOf(
-      type === 'drain' ? {type, ...loss, gain: 'total'} : {type, ...loss},
-      lives.map(({playerId: whose, ...life}) => ({
-        gauge: lifeOf(whose),
-        ...life,
-      })),
-    );
+const moveOf = (event: Stored): Move => {
+  if (event.type === 'reset') {
+    return {type: 'reset'};
   }
-  if ('after' in body) {
-    const {before, after, ...gauge} = body;
-    const amount = after - before;
-    return eventOf(
-      gauge.type === 'commander'
-        ? {...gauge, amount}
-        : {...gauge, mode: 'add', amount},
-      [{gauge, before, after}],
-    );
+  const {type, playerId} = event;
+  switch (type) {
+    case 'dice': {
+      const {diceSides, diceResults} = event;
+      return {type, playerId, diceSides, diceResults};
+    }
+    case 'conceded':
+    case 'cantLose':
+      return {type, playerId, on: event.on};
+    case 'eachOpponent':
+    case 'drain': {
+      const victims = event.lives.filter(life => life.playerId !== playerId);
+      const loss = {
+        playerId,
+        amount: event.lives[0].before - event.lives[0].after,
+        victimIds: victims.map(life => life.playerId),
+      };
+      return type === 'drain'
+        ? {type, ...loss, gain: 'total'}
+        : {type, ...loss};
+    }
+    case 'commander': {
+      const {sourcePlayerId, commanderIndex, before, after} = event;
+      const amount = after - before;
+      return {type, playerId, sourcePlayerId, commanderIndex, amount};
+    }
+    default:
+      return {type, playerId, mode: 'add', amount: event.after - event.before};
   }
-  return eventOf(body, []);
+};
+
+const effectsIn = (event: Stored): Effect[] => {
+  if ('lives' in event) {
+    return event.lives.map(({playerId, before, after}) => ({
+      gauge: lifeOf(playerId),
+      before,
+      after,
+    }));
+  }
+  if ('after' in event) {
+    const {type, playerId, before, after} = event;
+    const gauge =
+      type === 'commander' ? cellOf(playerId, event) : {type, playerId};
+    return [{gauge, before, after}];
+  }
+  return [];
+};
+
+const upgrade = (event: Stored): GameEvent => {
+  const {id, at, undone, redoable} = event;
+  const move = moveOf(event);
+  return undone
+    ? {id, at, move, undone, undoneEffects: effectsIn(event), redoable}
+    : {id, at, move, undone};
 };
 
 export const Format1Event: Schema<GameEvent> = v.pipe(
