@@ -3,7 +3,7 @@ import {DRAIN_GAINS} from '../../game/moves';
 import {MAX_PLAYERS} from '../../game/setup';
 import {FORMATS, RESULTS} from '../../game/types';
 import type {GameEvent, GameSummary, Profile} from '../../game/types';
-import type {Fits, Shape} from '../../types/schema';
+import type {Fits, Leaves} from '../../types/schema';
 import {
   byType,
   cell,
@@ -115,14 +115,16 @@ export const EventSchema = v.object({
   undoneEffects: v.optional(v.array(EffectSchema)),
 });
 
-type Played = Shape<[Profile, GameSummary & {pageCount: number}, GameEvent]>;
-type Stored = Shape<
-  [
-    v.InferOutput<typeof ProfileSchema>,
-    v.InferOutput<typeof HeaderSchema>,
-    v.InferOutput<typeof EventSchema>,
-  ]
->;
+type Played = Leaves<{
+  profile: Profile;
+  header: GameSummary & {pageCount: number};
+  event: GameEvent;
+}>;
+type Stored = Leaves<{
+  profile: v.InferOutput<typeof ProfileSchema>;
+  header: v.InferOutput<typeof HeaderSchema>;
+  event: v.InferOutput<typeof EventSchema>;
+}>;
 
 /** Compiles only while the game's types and these schemas agree: a schema drops any field that it lacks. */
 export type Agreement = [Fits<Played, Stored>, Fits<Stored, Played>];

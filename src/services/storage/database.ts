@@ -91,6 +91,7 @@ export const openDatabase = (storage: KeyValueStorage): Database => {
           ),
         ),
       );
+      // Of two editions the lower goes, and so does one whose key was removed meanwhile.
       const outdated = written.flatMap(({key, edition}) => {
         if (lastChanges.get(key)?.removes) {
           return nameOf(key, edition);
