@@ -7,10 +7,38 @@ import {memoryStorage} from '../support/memoryStorage';
 // What releases stored. It must open in every later release, so these files never change.
 import FORMAT_1_GAMES from './format-1-games.json';
 import FORMAT_1 from './format-1.json';
+import FORMAT_2 from './format-2.json';
 
 jest.useFakeTimers();
 
 const sessionOf = app => app.games.getState().session;
+
+test('format 2 opens whole, with every kind of move', async () => {
+  const app = await relaunch(FORMAT_2);
+  const {game, tallies} = sessionOf(app);
+  const stored = key => JSON.parse(FORMAT_2[key]).data;
+  const key = stored('active');
+  const {log, ...header} = game;
+  expect({...header, pageCount: log.length}).toEqual(stored(key));
+  expect(log).toEqual([stored(`log:${key}:0#1`)]);
+  expect(app.settings.getState()).toEqual(stored('settings'));
+  expect(app.group.getState()).toEqual(stored('group'));
+  expect(tallies).toMatchObject({
+    p1: {
+      life: 39,
+      poison: 3,
+      experience: 2,
+      storm: 3,
+      commanderDamage: {'p2/1': 7, 'p3/0': 1},
+    },
+    p2: {life: 20, cantLose: true, keywords: {'p2/1': {toxic: 2}}},
+    p3: {life: 60, poison: 3, conceded: true},
+  });
+  const [, past] = await app.archive.keys();
+  expect((await app.archive.load(past)).value.winnerPlayerId).toBe('p2');
+  app.games.dispatch({type: 'redo'});
+  expect(sessionOf(app).tallies.p1.life).toBe(34);
+});
 
 describe('format 1', () => {
   test('opens whole, and opening it writes nothing', async () => {
