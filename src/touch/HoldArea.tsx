@@ -4,6 +4,7 @@ import type {Size} from '../geometry';
 import {useStores} from '../state/hooks';
 import {common} from '../theme';
 import FingerArea from './FingerArea';
+import FlashView from './FlashView';
 import {startHold} from './hold';
 import type {Steppable} from './hold';
 import PressedView from './PressedView';
@@ -28,6 +29,8 @@ const HoldArea = ({
 }: HoldAreaProps) => {
   const {tick} = useStores();
   const fingers = useRef<CountFinger>(null);
+
+  const Face = kind === 'half' ? FlashView : PressedView;
 
   const step = (size: number) => {
     const changed = target.step(size * direction);
@@ -54,7 +57,7 @@ const HoldArea = ({
 
   return (
     <FingerArea onFinger={onFinger}>
-      <PressedView
+      <Face
         {...asButton(props['aria-label'], () => {
           step(1);
           announce(String(target.read()));

@@ -6,7 +6,7 @@ import type {StyleProp, ViewProps, ViewStyle} from 'react-native';
 /** Counts a finger on or off. */
 export type CountFinger = (change: 1 | -1) => void;
 
-interface PressedViewProps extends ViewProps {
+export interface PressedViewProps extends ViewProps {
   fingers: Ref<CountFinger>;
   pressedStyle: StyleProp<ViewStyle>;
 }

@@ -1,0 +1,26 @@
+import {useImperativeHandle} from 'react';
+import {View} from 'react-native';
+import Animated, {useSharedValue} from 'react-native-reanimated';
+import {common} from '../theme';
+import type {PressedViewProps} from './PressedView';
+
+/** A `PressedView` that costs more to mount, but whose press needs no render at all. */
+const FlashView = ({fingers, pressedStyle, ...props}: PressedViewProps) => {
+  const opacity = useSharedValue(0);
+  useImperativeHandle(fingers, () => {
+    let count = 0;
+    return change => {
+      count += change;
+      opacity.set(Math.sign(count));
+    };
+  }, [opacity]);
+  return (
+    <View collapsable={false} {...props}>
+      <Animated.View
+        style={[props.style, common.overlay, pressedStyle, {opacity}]}
+      />
+    </View>
+  );
+};
+
+export default FlashView;
