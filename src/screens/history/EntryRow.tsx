@@ -37,7 +37,7 @@ const EntryRow = ({row, players, onCorrect}: EntryRowProps) => {
   const who = player?.name ?? 'Table';
   const when = [fateOf(row), TIME.format(event.at)].filter(Boolean).join(' · ');
   const struck = !inEffect && styles.struck;
-  const {correctId} = row;
+  const correctId = onCorrect && row.correctId;
   const Frame = correctId ? Tappable : View;
   return (
     <Frame
