@@ -21,6 +21,17 @@ export const passOnBackButton = (
   });
 };
 
+/** A browser says that a finger hovers as it lands and lifts, and the libraries work on each. A phone does not. */
+export const stopFingerHovers = (): void => {
+  for (const type of ['over', 'enter', 'out', 'leave'] as const) {
+    addEventListener(
+      `pointer${type}`,
+      event => event.pointerType === 'touch' && event.stopPropagation(),
+      true,
+    );
+  }
+};
+
 const DRAG_DISTANCE = 10;
 
 /** Stops the clicks that a browser adds and a phone does not. */

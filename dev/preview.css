@@ -45,6 +45,11 @@ body {
   overflow-x: auto !important;
 }
 
+/* As on a phone, a change in one panel is laid out and drawn within it. */
+[data-testid^='panel-'] {
+  contain: strict;
+}
+
 /* react-native-web ignores thumbColor on a switch that is on. */
 [role='switch'] div:has(+ input) {
   background: #f5f5f5 !important;

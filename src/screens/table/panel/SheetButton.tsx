@@ -79,7 +79,7 @@ const SheetButton = ({player, box, tint, untiled}: SheetButtonProps) => {
 };
 
 const styles = StyleSheet.create({
-  filled: {backgroundColor: colors.inset},
+  filled: {backgroundColor: colors.inset, overflow: 'hidden'},
 });
 
 export default SheetButton;

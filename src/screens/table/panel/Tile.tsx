@@ -5,11 +5,10 @@ import FittedText from '../../../components/FittedText';
 import {isNearLethal} from '../../../game/elimination';
 import type {Player} from '../../../game/types';
 import type {Box} from '../../../geometry';
-import {type} from '../../../theme';
 import {asButton} from '../../../touch/screenReader';
 import type {Attacker} from '../../../wording/attackers';
 import {fitWording} from '../../../wording/textFit';
-import {CONTROL_GAP, panelStyles} from './panelStyles';
+import {CONTROL_GAP, PLATE_RADIUS, panelStyles} from './panelStyles';
 import TileCount from './TileCount';
 
 interface TileProps {
@@ -59,7 +58,7 @@ const Tile = ({
         <FittedText
           numberOfLines={1}
           style={[
-            type.centred,
+            styles.band,
             {fontSize, lineHeight: band, backgroundColor: owner.color},
           ]}>
           {text}
@@ -69,6 +68,7 @@ const Tile = ({
             key={index}
             testID={`taken-${player.seat}-${owner.seat}-${attacker.commander.commanderIndex}`}
             count={counts[index]}
+            isLast={index === attackers.length - 1}
             pips={shared ? index + 1 : attacker.pips}
             width={width}
             height={height}
@@ -80,6 +80,12 @@ const Tile = ({
 };
 
 const styles = StyleSheet.create({
+  // Each part rounds its own corners, since clipping thirty tiles would cost on every redraw.
+  band: {
+    textAlign: 'center',
+    borderTopLeftRadius: PLATE_RADIUS,
+    borderTopRightRadius: PLATE_RADIUS,
+  },
   dimmed: {opacity: 0.45},
 });
 

@@ -4,16 +4,24 @@ import {LETHAL_COMMANDER_DAMAGE, isNearLethal} from '../../../game/elimination';
 import type {Size} from '../../../geometry';
 import {colors} from '../../../theme';
 import Count from './Count';
-import {panelStyles} from './panelStyles';
+import {PLATE_RADIUS, panelStyles} from './panelStyles';
 
 interface TileCountProps extends Size {
   count: number;
   pips: number;
+  isLast: boolean;
   testID: string;
 }
 
 /** One commander's damage, over a bar that fills toward 21. */
-const TileCount = ({count, pips, width, height, testID}: TileCountProps) => {
+const TileCount = ({
+  count,
+  pips,
+  isLast,
+  width,
+  height,
+  testID,
+}: TileCountProps) => {
   const warning = isNearLethal('commander', count);
   const ink = warning ? colors.onBright : colors.onPlayer;
   const bar = height > 24 ? height / 12 : 1.5;
@@ -21,6 +29,7 @@ const TileCount = ({count, pips, width, height, testID}: TileCountProps) => {
     <View
       style={[
         styles.count,
+        isLast && styles.last,
         {height, paddingBottom: 1.5 * bar},
         count > 0 && styles.hit,
         warning && panelStyles.warning,
@@ -58,15 +67,13 @@ const TileCount = ({count, pips, width, height, testID}: TileCountProps) => {
 
 const styles = StyleSheet.create({
   count: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center'},
+  last: {
+    borderBottomLeftRadius: PLATE_RADIUS,
+    borderBottomRightRadius: PLATE_RADIUS,
+  },
   hit: {backgroundColor: colors.ground},
   pips: {marginRight: 3},
-  track: {
-    position: 'absolute',
-    left: 6,
-    right: 6,
-    borderRadius: 2,
-    overflow: 'hidden',
-  },
+  track: {position: 'absolute', left: 6, right: 6},
 });
 
 export default TileCount;

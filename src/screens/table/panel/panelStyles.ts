@@ -3,6 +3,7 @@ import {colors, fonts} from '../../../theme';
 
 /** A control is drawn this far inside its target, so that a finger between two still presses one. */
 export const CONTROL_GAP = 2;
+export const PLATE_RADIUS = 10;
 
 export const panelStyles = StyleSheet.create({
   placed: {position: 'absolute'},
@@ -10,10 +11,5 @@ export const panelStyles = StyleSheet.create({
   muted: {color: colors.textMuted},
   warning: {backgroundColor: colors.amber},
   control: {position: 'absolute', padding: CONTROL_GAP},
-  plate: {
-    flex: 1,
-    borderRadius: 10,
-    backgroundColor: colors.plate,
-    overflow: 'hidden',
-  },
+  plate: {flex: 1, borderRadius: PLATE_RADIUS, backgroundColor: colors.plate},
 });
