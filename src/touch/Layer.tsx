@@ -8,10 +8,12 @@ interface LayerProps extends ViewProps {
   covered?: boolean;
   /** Makes the controls in it work whatever other fingers do. */
   crowded?: boolean;
+  /** When this changes, as when the layer moves, nothing in it is what a run of taps was aimed at. */
+  look?: unknown;
 }
 
-const Layer = ({covered = false, crowded, ...props}: LayerProps) => {
-  const own = useSurface(covered);
+const Layer = ({covered = false, crowded, look, ...props}: LayerProps) => {
+  const own = useSurface(covered ? 'covered' : look);
   const scope = useMemo(
     () => (crowded ? {...own, crowded} : own),
     [own, crowded],

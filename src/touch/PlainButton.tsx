@@ -21,9 +21,8 @@ const PlainButton = ({onPress, style, ...props}: ButtonBaseProps) => {
         const run = landed.current;
         landed.current = undefined;
         if (run) {
-          touches.runs.prolongUntilDrawn(run);
-        }
-        if (!run?.stale) {
+          touches.runs.act(run, () => onPress?.());
+        } else {
           onPress?.();
         }
       }}

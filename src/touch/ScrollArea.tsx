@@ -15,7 +15,8 @@ const ScrollArea = (props: ScrollAreaProps) => {
   return (
     <TouchContext value={scope}>
       <ScrollView
-        keyboardShouldPersistTaps="handled"
+        // A sheet moves when the keyboard goes, so no stray tap may put that away.
+        keyboardShouldPersistTaps={own.crowded ? 'always' : 'handled'}
         onScrollBeginDrag={() => own.touches.scroll(own.surfaces[0])}
         {...props}
       />

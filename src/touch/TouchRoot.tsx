@@ -14,26 +14,31 @@ interface TouchRootProps {
 const pointsOf = ({nativeEvent}: GestureResponderEvent): Point[] =>
   Array.from(nativeEvent.changedTouches, ({pageX: x, pageY: y}) => ({x, y}));
 
-/** Also hears the taps that land on no control of ours, since they too start or carry on a run. */
+/** Also hears the fingers on no control of ours, since they too make runs and are cancelled. */
 const TouchRoot = ({children}: TouchRootProps) => {
   const [scope] = useState(() => ({touches: createTouches(), surfaces: []}));
-  const {runs, endHolds} = scope.touches;
+  const {runs, interrupt, count} = scope.touches;
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', endHolds);
+    const subscription = AppState.addEventListener('change', interrupt);
     return () => subscription.remove();
-  }, [endHolds]);
+  }, [interrupt]);
 
   return (
     <TouchContext value={scope}>
       <View
-        onTouchStart={event =>
-          pointsOf(event).forEach(point => runs.land(point))
-        }
-        onTouchEnd={event =>
+        onTouchStart={event => {
+          count(event.nativeEvent.touches.length, 0);
+          pointsOf(event).forEach(point => runs.land(point));
+        }}
+        onTouchEnd={event => {
+          count(event.nativeEvent.touches.length, 0);
           pointsOf(event)
             .flatMap(point => runs.near(point) ?? [])
-            .forEach(runs.prolong)
+            .forEach(runs.prolong);
+        }}
+        onTouchCancel={({nativeEvent: {touches, changedTouches}}) =>
+          count(touches.length, changedTouches.length)
         }
         style={common.fill}>
         {children}

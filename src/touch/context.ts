@@ -28,9 +28,10 @@ export const useSurface = (look?: unknown): TouchScope => {
     () => ({...outer, surfaces: [{}, ...outer.surfaces]}),
     [outer],
   );
-  useLayoutEffect(
-    () => () => scope.touches.retire(scope.surfaces[0]),
-    [scope, look],
-  );
+  useLayoutEffect(() => {
+    const {touches, surfaces} = scope;
+    touches.runs.reveal(surfaces[0]);
+    return () => touches.retire(surfaces[0]);
+  }, [scope, look]);
   return scope;
 };

@@ -28,7 +28,12 @@ export interface Touches {
   retire(surface?: Surface): void;
   /** A surface has begun to scroll, which takes every press on it. */
   scroll(surface: Surface): void;
+  /** Their steps stay, whatever becomes of the fingers. */
   endHolds(): void;
+  /** Ends every press. The system may yet say that it took a finger. */
+  interrupt(): void;
+  /** How many fingers are down and how many were just cancelled, with those on no control. */
+  count(down: number, lost: number): void;
 }
 
 interface Contact {
@@ -36,6 +41,7 @@ interface Contact {
   surfaces: readonly Surface[];
   finger: Finger;
   pressing: boolean;
+  lostWithOthers?: boolean;
 }
 
 /** Each control reports its own cancel, so those this close together count as one. */
@@ -45,6 +51,7 @@ export const createTouches = (): Touches => {
   const runs = createTapRuns();
   const contacts = new Set<Contact>();
   let cancelled: Contact[] = [];
+  let fingersDown = 0;
 
   const leave = (contact: Contact): void => {
     if (contact.pressing) {
@@ -63,7 +70,8 @@ export const createTouches = (): Touches => {
   };
   // One finger is an edge swipe. Several are a phone that gives up at the third finger.
   const settleCancels = (): void => {
-    cancelled.forEach(cancelled.length === 1 ? take : end);
+    const isLone = cancelled.length === 1 && !cancelled[0].lostWithOthers;
+    cancelled.forEach(isLone ? take : end);
     cancelled = [];
   };
   const contactsOn = (surface?: Surface): Contact[] =>
@@ -84,8 +92,7 @@ export const createTouches = (): Touches => {
           const {pressing} = contact;
           end(contact);
           if (pressing && finger.onLift) {
-            runs.prolongUntilDrawn(run);
-            finger.onLift();
+            runs.act(run, finger.onLift);
           } else {
             runs.prolong(run);
           }
@@ -95,7 +102,7 @@ export const createTouches = (): Touches => {
           if (cancelled.push(contact) > 1) {
             return;
           }
-          if (contactsOn().some(other => other !== contact)) {
+          if (fingersDown > 1 || contactsOn().some(one => one !== contact)) {
             setTimeout(settleCancels, AT_ONCE_MS);
           } else {
             settleCancels();
@@ -115,5 +122,10 @@ export const createTouches = (): Touches => {
       contactsOn()
         .filter(({finger}) => finger.onTaken)
         .forEach(end),
+    interrupt: () => contacts.forEach(leave),
+    count(down, lost) {
+      fingersDown = down;
+      contacts.forEach(contact => (contact.lostWithOthers ||= lost > 1));
+    },
   };
 };

@@ -1,2 +1,3 @@
-/** React Native provides this, but its types leave it out. */
+/** React Native provides these, but its types leave them out. */
+declare function queueMicrotask(task: () => void): void;
 declare const performance: {now(): number};

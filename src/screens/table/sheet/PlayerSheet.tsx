@@ -7,7 +7,6 @@ import Tabs from '../../../components/Tabs';
 import {exitOf} from '../../../game/standings';
 import {usePlayers, useSession} from '../../../state/hooks';
 import {colors, type} from '../../../theme';
-import {useTouchScope} from '../../../touch/context';
 import {exitCause} from '../../../wording/terms';
 import {useOverlays} from '../overlays';
 import type {OpenSheet} from '../overlays';
@@ -25,7 +24,6 @@ const PlayerSheet = ({
   sheet: {seat, damageFirst, typing},
 }: PlayerSheetProps) => {
   const {editSheet, closeSheet} = useOverlays();
-  const {touches} = useTouchScope();
   const player = usePlayers()[seat];
   const life = useSession(({tallies}) => tallies[player.id].life);
   const out = useSession(({game, latest}) => {
@@ -38,18 +36,13 @@ const PlayerSheet = ({
 
   useEffect(() => {
     if (typing) {
-      // The sheet has moved from under the finger that tapped the field.
-      touches.runs.retire();
       const subscription = Keyboard.addListener('keyboardDidHide', () => {
         Keyboard.dismiss();
         editSheet(seat, {typing: false});
       });
-      return () => {
-        touches.runs.retire();
-        subscription.remove();
-      };
+      return () => subscription.remove();
     }
-  }, [typing, touches, editSheet, seat]);
+  }, [typing, editSheet, seat]);
 
   return (
     <>

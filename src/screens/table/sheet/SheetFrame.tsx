@@ -46,6 +46,7 @@ const SheetFrame = ({
   <Layer
     role="dialog"
     covered={covered}
+    look={onTop}
     onAccessibilityEscape={onEscape}
     style={[placeStyle(place), styles.frame, onTop && styles.onTop]}>
     <Animated.View
