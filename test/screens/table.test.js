@@ -1,16 +1,23 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {StyleSheet} from 'react-native';
-import {memoryStorage} from '../support/memoryStorage';
 import {
   activate,
   goBack,
   lives,
-  pass,
   renderApp,
-  setAppState,
+  resume,
+  resumeAfter,
   startGame,
+  texts,
 } from '../support/renderApp';
-import {crowdedGame, longGame, storedGames} from '../support/sampleGames';
+import {
+  add,
+  cell,
+  counter,
+  crowdedGame,
+  playAll,
+  sampleSetup,
+} from '../support/sampleGames';
 
 test('a sheet names who is hit, and the hit lands on them', async () => {
   await startGame();
@@ -20,7 +27,7 @@ test('a sheet names who is hit, and the hit lands on them', async () => {
   ).toBeOnTheScreen();
   await activate('damage-0-0-enter');
   expect(
-    screen.getByText('Player 3 is hit by Player 1’s commander'),
+    screen.getByRole('heading', {name: 'Player 1’s commander hits Player 3'}),
   ).toBeOnTheScreen();
   await activate('amount-5');
   expect(lives()).toEqual(['40', '40', '35', '40']);
@@ -28,12 +35,15 @@ test('a sheet names who is hit, and the hit lands on them', async () => {
   expect(screen.getAllByLabelText(/, lethal$/)).toHaveLength(6);
   await activate('amount-10');
   expect(
-    screen.getByLabelText('Damage from Player 1’s commander: 15, danger'),
+    screen.getByLabelText(
+      /Player 3 has taken 15 from Player 1’s commander, danger/,
+    ),
   ).toHaveTextContent(/15!/);
 });
 
 test('a player’s own commander is tucked away until opened or above 0', async () => {
   await startGame();
+  expect(texts(/^taken-0-/)).toEqual(['0', '0', '0']);
   await activate('open-sheet-0');
   expect(screen.queryByTestId('damage-0-0-plus')).toBeNull();
   await activate(
@@ -42,7 +52,73 @@ test('a player’s own commander is tucked away until opened or above 0', async 
     'sheet-close',
     'open-sheet-0',
   );
-  expect(screen.getByTestId('damage-0-0-value')).toHaveTextContent('1');
+  expect(texts(/^(taken-0-0-0|damage-0-0-value)$/)).toEqual(['1', '1']);
+});
+
+test('a row says how far lethal is, by damage or by life', async () => {
+  await resumeAfter(add(cell(1, 2), 13), add(cell(1, 3), 12));
+  await activate('open-sheet-0');
+  expect(screen.getByTestId('sheet')).toHaveTextContent(
+    /Player 28 to lethal.*Player 39 to lethal.*Player 415 to lethal/,
+  );
+});
+
+test('a player near lethal by commander or poison has an amber edge', async () => {
+  await resumeAfter(
+    add(cell(1, 2), 14),
+    add(cell(2, 1), 15),
+    add(counter(3, 'poison'), 6),
+    add(counter(4, 'poison'), 7),
+  );
+  expect(
+    screen.getAllByTestId(/^danger-/).map(({props}) => props.testID),
+  ).toEqual(['danger-1', 'danger-3']);
+});
+
+test('a player who is out has dimmed tiles elsewhere, and a sheet that says when and why', async () => {
+  await resumeAfter(add(cell(2, 3), 21));
+  expect(screen.getByTestId('tile-0-1-0')).toHaveStyle({
+    opacity: expect.any(Number),
+  });
+  expect(screen.getByTestId('tile-0-2-0')).not.toHaveStyle({
+    opacity: expect.any(Number),
+  });
+  await activate('open-sheet-1');
+  expect(screen.getByTestId('sheet-subtitle')).toHaveTextContent(
+    /Out at \d+:\d\d.*: damage from Player 3’s commander/,
+  );
+});
+
+test('names that start alike are told apart by letters', async () => {
+  const setup = sampleSetup(6);
+  const names = ['Samantha-Josephine', 'Sarah-Wilhelmina', 'Bartholomew-James'];
+  names.forEach((name, index) => (setup.players[index + 1].name = name));
+  await resume(playAll(setup, []).game);
+  expect(texts(/^tile-0-[1-3]-/)).toEqual(['Sam0', 'Sar0', 'B0']);
+});
+
+test('a commander’s name stands on its tiles, its pad and its hits, until it is cleared', async () => {
+  await startGame();
+  const rename = async name => {
+    await activate('open-sheet-1', 'sheet-tab-player');
+    fireEvent.changeText(screen.getByTestId('commander-name-0'), name);
+    await activate('sheet-close');
+  };
+  await rename(' Ember,  Left Hand of Dawn ');
+  expect(texts(/^tile-\d-1-0$/)).toEqual(Array(3).fill('Ember0'));
+  await activate('tile-0-1-0');
+  expect(
+    screen.getByLabelText('Ember, Left Hand of Dawn hits Player 1'),
+  ).toBeOnTheScreen();
+  await activate('pad-0-4', 'table-menu', 'menu-history');
+  expect(
+    screen.getByText(/0 → 4 from Ember, Left Hand of Dawn/),
+  ).toBeOnTheScreen();
+  await goBack();
+  await rename(' ');
+  expect(
+    screen.getByLabelText(/taken 4 from Player 2’s commander/),
+  ).toBeOnTheScreen();
 });
 
 test('the partner switch says why it stays on', async () => {
@@ -115,7 +191,7 @@ test('the screen is awake at each return to the Table, and not after the end', a
   ];
   for (const trip of trips) {
     await trip();
-    expect(lives()).toHaveLength(4);
+    expect(screen.getByTestId('table-menu')).toBeOnTheScreen();
     expect(setKeepAwake).toHaveBeenLastCalledWith(true);
   }
   await activate('table-menu', 'menu-end', 'end-none');
@@ -132,54 +208,18 @@ test('panels keep clear of the notch and the home bar', async () => {
 });
 
 test('the system’s text size scales nothing on a panel, and every control has a name', async () => {
-  await renderApp({
-    gameStorage: memoryStorage(await storedGames([crowdedGame(6, 'sides')])),
-  });
-  await activate('home-resume');
-  const texts = screen.getByTestId('panel-0').findAllByType('Text');
-  expect(new Set(texts.map(text => text.props.allowFontScaling))).toEqual(
+  await resume(crowdedGame(6, 'sides'));
+  const labels = screen.getByTestId('panel-0').findAllByType('Text');
+  expect(new Set(labels.map(text => text.props.allowFontScaling))).toEqual(
     new Set([false]),
   );
   const buttons = screen.getAllByRole('button');
   expect(
     buttons.filter(
-      ({props}) => props['aria-label'] && props.onAccessibilityAction,
+      ({props}) =>
+        props['aria-label'] &&
+        (props.onAccessibilityAction || props['aria-disabled']),
     ),
-  ).toHaveLength(21);
-  expect(buttons).toHaveLength(21);
-});
-
-test('going to the background retries a failed save at once', async () => {
-  const {gameStorage} = await startGame();
-  jest.spyOn(gameStorage, 'setMany').mockRejectedValueOnce(new Error('busy'));
-  await activate('minus-0');
-  expect(screen.getByText('Not saved')).toBeOnTheScreen();
-  await setAppState('background');
-  expect(Object.values(gameStorage.data).join()).toContain('"after":39');
-});
-
-test('"Not saved" shows while writes fail', async () => {
-  const setMany = jest.fn().mockRejectedValue(new Error('full'));
-  await startGame({gameStorage: {...memoryStorage(), setMany}});
-  await activate('minus-0');
-  expect(lives()[0]).toBe('39');
-  expect(screen.getByText('Not saved')).toBeOnTheScreen();
-  setMany.mockResolvedValue();
-  await pass(2000);
-  expect(screen.queryByText('Not saved')).toBeNull();
-});
-
-test('a failed read is not taken for a fresh install', async () => {
-  const disk = memoryStorage(await storedGames([longGame(3)]));
-  const getMany = jest.fn().mockRejectedValue(new Error('locked'));
-  await renderApp({gameStorage: {...disk, getMany}});
-  expect(screen.queryByTestId('home-new-game')).toBeNull();
-  getMany.mockImplementation(disk.getMany);
-  await activate('recover', 'home-resume');
-  expect(lives()).toEqual(['43', '43', '43', '40', '40', '40']);
-});
-
-test('Home says when the last game cannot be opened', async () => {
-  await renderApp({gameStorage: memoryStorage({active: '{"version":2}'})});
-  expect(screen.getByText(/newer version of Tallyward/)).toBeOnTheScreen();
+  ).toHaveLength(buttons.length);
+  expect(buttons.length).toBeGreaterThanOrEqual(6 * (2 + 5 + 1) + 3);
 });

@@ -3,6 +3,8 @@ import {AppState} from 'react-native';
 import App from '../../App';
 import {createStores} from '../../src/state/stores';
 import {fakeDevice} from './fakeDevice';
+import {memoryStorage} from './memoryStorage';
+import {playAll, sampleSetup, storedGames} from './sampleGames';
 
 const METRICS = {
   frame: {x: 0, y: 0, width: 390, height: 844},
@@ -69,7 +71,22 @@ export const startGame = async overrides => {
   return device;
 };
 
+export const resume = async (game, overrides) => {
+  const gameStorage = memoryStorage(await storedGames([game]));
+  const device = await renderApp({gameStorage, ...overrides});
+  await activate('home-resume');
+  return device;
+};
+
+/** Opens the Table of a four-player Commander game in which these moves were made. */
+export const resumeAfter = (...moves) =>
+  resume(playAll(sampleSetup(), moves).game);
+
 const textOf = node =>
   typeof node === 'string' ? node : node.children.map(textOf).join('');
 
-export const lives = () => screen.getAllByTestId(/^life-/).map(textOf);
+/** Also reads what a sheet or a dialog has dimmed. */
+export const texts = (testID, options = {includeHiddenElements: true}) =>
+  screen.queryAllByTestId(testID, options).map(textOf);
+
+export const lives = () => texts(/^life-/);
