@@ -1,4 +1,6 @@
 import {randomBytes} from 'node:crypto';
+import defaultFlags from 'react-native-reanimated/src/featureFlags/staticFlags.json';
+import manifest from '../../../../package.json';
 import type {Engine} from '../engine';
 import type {Fabric} from '../fabric';
 import {boxInWindow} from '../layout/geometry';
@@ -32,6 +34,12 @@ const SILENT = [
 const LEGACY_VIEWS = {
   FastImageView: {NativeProps: {source: 'Map', resizeMode: 'String'}},
   BVLinearGradient: {NativeProps: {colors: 'Array'}},
+};
+
+/** As Reanimated's native build sets them. */
+const REANIMATED_FLAGS: Record<string, boolean> = {
+  ...defaultFlags,
+  ...Object(manifest).reanimated?.staticFeatureFlags,
 };
 
 const LINKING = {getInitialURL: async () => null, openSettings: async () => {}};
@@ -89,7 +97,10 @@ export const installModules = (
     },
     ReanimatedModule: {
       installTurboModule: () =>
-        install('__reanimatedModuleProxy', {getSettledUpdates: () => []}),
+        install('__reanimatedModuleProxy', {
+          getSettledUpdates: () => [],
+          getStaticFeatureFlag: (name: string) => REANIMATED_FLAGS[name],
+        }),
     },
     WorkletsModule: {
       installTurboModule: () =>
