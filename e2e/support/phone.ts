@@ -21,7 +21,7 @@ type Target = string | Locator;
 
 /** Drives the preview with real touch events. */
 export class Phone {
-  touches = 0;
+  private frozen = false;
   private recentTaps: (Point & {at: number})[] = [];
 
   constructor(
@@ -65,7 +65,6 @@ export class Phone {
   }
 
   async tapAt(point: Point): Promise<void> {
-    this.touches++;
     await this.touch('touchStart', point);
     await this.touch('touchEnd');
     this.recentTaps = [
@@ -87,12 +86,27 @@ export class Phone {
     return point;
   }
 
-  /** Lets every run of taps end, by the page's own clock. */
+  /** Stops the page's clock. Only `wait`, and the pause after each `tap`, then move it. */
+  async freezeTime(): Promise<void> {
+    await this.page.clock.install();
+    await this.page.clock.pauseAt(Date.now() + 600_000);
+    this.frozen = true;
+  }
+
+  /** Lets time pass by the page's own clock. */
+  async wait(ms: number): Promise<void> {
+    await (this.frozen
+      ? this.page.clock.runFor(ms)
+      : this.page.evaluate(
+          delay =>
+            new Promise(done => setTimeout(() => setTimeout(done, delay))),
+          ms,
+        ));
+  }
+
+  /** Lets every run of taps end. */
   async pause(): Promise<void> {
-    await this.page.evaluate(
-      ms => new Promise(resolve => setTimeout(() => setTimeout(resolve, ms))),
-      DOUBLE_TAP_MS + 10,
-    );
+    await this.wait(DOUBLE_TAP_MS + 10);
     this.recentTaps = [];
   }
 
@@ -100,6 +114,9 @@ export class Phone {
   async tap(...targets: Target[]): Promise<void> {
     for (const target of targets) {
       await this.tapAt(await this.aim(target));
+      if (this.frozen) {
+        await this.pause();
+      }
     }
   }
 
@@ -188,9 +205,26 @@ export class Phone {
     await this.page.reload();
   }
 
+  /** Kills the app once the writes that it has begun are done. */
   async relaunch(): Promise<void> {
-    // About the least time in which a person can kill an app.
-    await this.page.waitForTimeout(200);
+    await this.page.evaluate(async () => {
+      const databases = await indexedDB.databases();
+      // A read waits for the write before it, and the saver holds at most one more.
+      for (const {name} of [...databases, ...databases]) {
+        await new Promise(resolve => {
+          const opening = indexedDB.open(name!);
+          opening.addEventListener('success', () =>
+            opening.result
+              .transaction('entries')
+              .objectStore('entries')
+              .count()
+              .addEventListener('success', () =>
+                resolve(opening.result.close()),
+              ),
+          );
+        });
+      }
+    });
     await this.page.reload();
   }
 

@@ -18,8 +18,12 @@ export const expectLives = (phone, ...lives) =>
     lives.map(String),
   );
 
-/** Stops the page's clock, so that holds and merge windows move only when the test says. */
-export const freezeTime = async ({page}) => {
-  await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 60_000);
-};
+/** The pads, sheets and dialogs that are open. */
+export const overlays = phone =>
+  phone.find(
+    phone.page.getByTestId(/^pad-\d$/).or(phone.page.locator('[role=dialog]')),
+  );
+
+/** Puts a status bar and a home bar of these heights over the page. */
+export const setSystemBars = ({cdp}, {top, bottom}) =>
+  cdp.send('Emulation.setSafeAreaInsetsOverride', {insets: {top, bottom}});
