@@ -8,5 +8,8 @@ export default defineConfig({
   forbidOnly: !!process.env.CI,
   reporter: 'list',
   timeout: 300_000,
-  projects: [{name: 'android'}, {name: 'ios', grepInvert: /@android/}],
+  projects: [
+    {name: 'android', grepInvert: /@ios/},
+    {name: 'ios', grepInvert: /@android/},
+  ],
 });

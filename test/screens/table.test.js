@@ -1,5 +1,7 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
 import {StyleSheet} from 'react-native';
+import {PLAYER_COLORS} from '../../src/playerColors';
+import {midGame} from '../support/busyTables';
 import {
   activate,
   goBack,
@@ -53,6 +55,27 @@ test('a player’s own commander is tucked away until opened or above 0', async 
     'open-sheet-0',
   );
   expect(texts(/^(taken-0-0-0|damage-0-0-value)$/)).toEqual(['1', '1']);
+});
+
+test('a tile has its owner’s colour, and a bar that fills toward 21', async () => {
+  await resumeAfter(add(cell(1, 2), 7));
+  const tile = screen.getByTestId('tile-0-1-0');
+  expect(within(tile).getByText('Player 2')).toHaveStyle({
+    backgroundColor: PLAYER_COLORS[1].hex,
+  });
+  expect(
+    tile
+      .findAllByType('View')
+      .map(({props}) => StyleSheet.flatten(props.style).width),
+  ).toContainEqual(expect.stringMatching(/^33\.3+\d*%$/));
+});
+
+test('over artwork, a player’s name stands on their colour', async () => {
+  await resume(midGame(4, 'sides'));
+  expect(screen.getByTestId('credit-0')).toBeOnTheScreen();
+  expect(screen.getByTestId('name-0')).toHaveStyle({
+    backgroundColor: PLAYER_COLORS[0].hex,
+  });
 });
 
 test('a row says how far lethal is, by damage or by life', async () => {

@@ -1,7 +1,7 @@
 import {freeId} from './input/finger';
 import type {Finger, Phase} from './input/finger';
 import {uncoveredMiddle} from './input/hitTest';
-import {performAction} from './input/screenReader';
+import {performAction, performEscape} from './input/screenReader';
 import {beginDrag, scrollIntoView, sendScroll} from './input/scrolling';
 import {layoutFaults} from './layout/faults';
 import {boxInWindow} from './layout/geometry';
@@ -155,8 +155,8 @@ export class Phone {
     await this.touch('Move', [Object.assign(finger, await this.aim(target))]);
   }
 
-  up(finger: Finger): Promise<void> {
-    return this.lift('End', [finger]);
+  up(...fingers: Finger[]): Promise<void> {
+    return this.lift('End', fingers);
   }
 
   /** The system takes these fingers, or all of them. */
@@ -218,8 +218,14 @@ export class Phone {
     await this.wait();
   }
 
+  /** VoiceOver's escape gesture, with its focus on a view. */
+  escape(query: Query): Promise<void> {
+    performEscape(this.system.fabric, this.find(query));
+    return this.wait();
+  }
+
   /** Android's back button, which closes the keyboard first, or the back arrow of iOS. */
-  back(): Promise<void> {
+  back(pauseMs: number = PAUSE_MS): Promise<void> {
     const {engine, fabric, keyboard} = this.system;
     const header = fabric.shown.find(isHeader);
     if (fabric.platform === 'ios') {
@@ -232,7 +238,7 @@ export class Phone {
     } else {
       engine.emit('hardwareBackPress', {});
     }
-    return this.wait();
+    return this.wait(pauseMs);
   }
 
   setAppState(state: 'active' | 'inactive' | 'background'): Promise<void> {

@@ -4,6 +4,7 @@ import {Fabric, ROOT_TAG} from './fabric';
 import type {Finger, Phase} from './input/finger';
 import {Gestures} from './input/gestures';
 import {Keyboard} from './input/keyboard';
+import {screenReaderModules} from './input/screenReader';
 import {scrollTo} from './input/scrolling';
 import {Touches} from './input/touches';
 import {Camera} from './native/camera';
@@ -25,6 +26,7 @@ export interface Launch {
   storage: Databases;
   date: number;
   androidApi: number;
+  screenReader?: boolean;
 }
 
 /** One run of the app: its bundle, joined to the stand-in native side. */
@@ -38,7 +40,15 @@ export class System {
   readonly touches: Touches;
   private gestures: Gestures;
 
-  constructor({bundle, platform, window, storage, date, androidApi}: Launch) {
+  constructor({
+    bundle,
+    platform,
+    window,
+    storage,
+    date,
+    androidApi,
+    screenReader = false,
+  }: Launch) {
     const engine = (this.engine = new Engine(date));
     const host = recordingInto(this.calls, engine);
     const fabric = (this.fabric = new Fabric(engine, platform, window));
@@ -50,6 +60,7 @@ export class System {
     fabric.commands.scrollTo = (view, x, y) => scrollTo(fabric, view, {x, y});
     installModules(engine, fabric, host, {
       ...this.network.modules,
+      ...screenReaderModules(engine, screenReader),
       NitroModulesProxy: this.camera.nitroProxy(),
       PlatformConstants: {
         getConstants: () => ({

@@ -1,5 +1,6 @@
+import type {Engine} from '../engine';
 import type {Fabric} from '../fabric';
-import {isSpoken, nameOf} from '../views';
+import {ancestry, isSpoken, nameOf} from '../views';
 import type {View} from '../views';
 
 /** Sends what TalkBack or VoiceOver would. It returns false if VoiceOver has nothing to send. */
@@ -22,4 +23,25 @@ export const performAction = (
     fabric.send(view, 'AccessibilityTap');
   }
   return !!onAccessibilityTap;
+};
+
+/** The gesture goes to the nearest view around the focus that handles it. */
+export const performEscape = (fabric: Fabric, focus: View): void => {
+  const view = ancestry(focus).find(({props}) => props.onAccessibilityEscape);
+  if (!view) {
+    throw new Error(`Nothing around ${nameOf(focus)} handles an escape`);
+  }
+  fabric.send(view, 'AccessibilityEscape');
+};
+
+export const screenReaderModules = (
+  engine: Engine,
+  isOn: boolean,
+): Record<string, object> => {
+  const tell = (answer: (state: boolean) => void) =>
+    engine.later(() => answer(isOn));
+  return {
+    AccessibilityInfo: {isTouchExplorationEnabled: tell},
+    AccessibilityManager: {getCurrentVoiceOverState: tell},
+  };
 };

@@ -14,8 +14,6 @@ type Answer = (...values: unknown[]) => void;
 
 /** Modules whose calls are only recorded. */
 const SILENT = [
-  'AccessibilityInfo',
-  'AccessibilityManager',
   'DeviceEventManager',
   'ImageLoader',
   'KeyboardObserver',
