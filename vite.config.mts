@@ -39,11 +39,11 @@ const rulebook: Plugin[] = [
   },
 ];
 
-/** The swipeable row is the only code in the preview that uses worklets. */
+/** The floating delta and the swipeable row are all that use worklets in the preview. */
 const worklets: Plugin = {
   name: 'worklets',
   transform: {
-    filter: {id: /\/ReanimatedSwipeable\/.*\.js$/},
+    filter: {id: /\/(FloatingDelta\.tsx|ReanimatedSwipeable\/.*\.js)$/},
     handler: (code, filename) =>
       transformSync(code, {
         filename,

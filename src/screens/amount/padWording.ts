@@ -1,17 +1,23 @@
 import {LETHAL_COMMANDER_DAMAGE} from '../../game/elimination';
+import {isLethal} from '../../game/forecast';
 import {readGauge} from '../../game/gauges';
-import type {DamageCell} from '../../game/moves';
-import type {Player, Session, Tallies} from '../../game/types';
+import type {DamageCell, HitOptions} from '../../game/moves';
+import type {Player, Session} from '../../game/types';
 import {nameOf} from '../../wording/names';
 import {COUNTER_LOOKS, hitOptionNames} from '../../wording/terms';
 import type {Draft} from './requests';
 
-/** `least` is the smallest hit that would put the player out, by any of its effects. */
+/** The smallest hit that would put the player out: by reaching 21, or sooner by its other effects. */
 export const distanceToLethal = (
-  tallies: Tallies,
-  cell: DamageCell,
-  least = LETHAL_COMMANDER_DAMAGE - readGauge(tallies, cell),
-): string => (least > 0 ? `${least} to lethal` : 'Lethal');
+  session: Session,
+  hit: DamageCell & HitOptions,
+): string => {
+  let least = LETHAL_COMMANDER_DAMAGE - readGauge(session.tallies, hit);
+  while (least > 1 && isLethal(session, {...hit, amount: least - 1})) {
+    least--;
+  }
+  return least > 0 ? `${least} to lethal` : 'Lethal';
+};
 
 /** A hit's title follows its attacker's name. */
 export const padTitle = (draft: Draft, players: readonly Player[]): string => {
@@ -38,14 +44,11 @@ export const padTitle = (draft: Draft, players: readonly Player[]): string => {
 };
 
 /** How things stand, and what the amount will do. */
-export const padSubtitle = (
-  {game, tallies}: Session,
-  draft: Draft,
-  leastLethal?: number,
-): string => {
+export const padSubtitle = (session: Session, draft: Draft): string => {
+  const {game, tallies} = session;
   if (draft.type === 'commander') {
     return [
-      distanceToLethal(tallies, draft, leastLethal),
+      distanceToLethal(session, draft),
       ...(draft.infect || draft.noLifeLoss ? [] : ['costs life']),
       ...hitOptionNames(draft, game.players),
     ].join(' · ');

@@ -23,22 +23,16 @@ export interface Pad {
   marked?: number;
 }
 
-export const lethalAnswers = (
-  session: Session,
-  request: AmountRequest,
-): number[] =>
-  lethalAmounts(
-    session,
-    size => answerTo(session.tallies, request, size),
-    MOST_AMOUNT,
-  );
-
 /** What a pad shows. It is flat while selected, so that other players' taps do not redraw the pad. */
 export const usePad = (request: AmountRequest): Pad => {
   const select = useMemo(() => {
     const work = (session: Session) => {
       const draft = currentDraft(session.tallies, request);
-      const lethal = lethalAnswers(session, request);
+      const lethal = lethalAmounts(
+        session,
+        size => answerTo(session.tallies, request, size),
+        MOST_AMOUNT,
+      );
       if (request.eventId) {
         const size = Math.abs(draft.amount);
         return [`Entered as ${size}`, size, ...lethal] as const;
@@ -47,11 +41,7 @@ export const usePad = (request: AmountRequest): Pad => {
         draft.type === 'commander'
           ? lastHit(session.tallies, draft)
           : undefined;
-      return [
-        padSubtitle(session, draft, lethal[0]),
-        marked,
-        ...lethal,
-      ] as const;
+      return [padSubtitle(session, draft), marked, ...lethal] as const;
     };
     // React asks several times for each change.
     let last: {session: Session; result: ReturnType<typeof work>} | undefined;

@@ -1,17 +1,19 @@
 import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import Animated from 'react-native-reanimated';
-import type {CSSTransitionProperties} from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import {createStore, useStore} from 'zustand';
 import type {StoreApi} from 'zustand';
-import {useMotion} from '../../../components/motion';
-import type {Box} from '../../../geometry';
-import {capped, signed} from '../../../wording/terms';
-import {MERGE_WINDOW_MS, lifeSwing} from '../../../game/steps';
-import {useStores} from '../../../state/hooks';
-import {colors, common, radius} from '../../../theme';
 import FittedText from '../../../components/FittedText';
-import {figureSize} from './facePlan';
+import {MERGE_WINDOW_MS, lifeSwing} from '../../../game/steps';
+import type {Box} from '../../../geometry';
+import {useStores} from '../../../state/hooks';
+import {colors, radius} from '../../../theme';
+import {capped, signed} from '../../../wording/terms';
+import {fitWording} from '../../../wording/textFit';
 import {panelStyles} from './panelStyles';
 
 interface FloatingDeltaProps {
@@ -20,86 +22,83 @@ interface FloatingDeltaProps {
   testID: string;
 }
 
-const RISE: CSSTransitionProperties = {
-  transitionProperty: 'transform',
-  transitionDuration: 120,
-  transitionTimingFunction: 'ease-out',
+interface PillProps extends Omit<FloatingDeltaProps, 'playerId'> {
+  swing: StoreApi<number>;
+}
+
+const RISE = {duration: 120};
+
+/** Only this renders on a tap. */
+const Pill = ({swing, box, testID}: PillProps) => {
+  const amount = useStore(swing);
+  if (amount === 0) {
+    return null;
+  }
+  const {text, fontSize} = fitWording(
+    [signed(amount, capped)],
+    box.width - 4,
+    box.height * 0.9,
+  );
+  return (
+    <FittedText
+      testID={testID}
+      style={[
+        styles.pill,
+        amount > 0 ? styles.gain : styles.loss,
+        {fontSize, lineHeight: box.height},
+      ]}>
+      {text}
+    </FittedText>
+  );
 };
 
-/** On a phone, Reanimated animates only from a style that had a transition too. */
-const SINK: CSSTransitionProperties = {...RISE, transitionDuration: 0};
-
 /** The latest change to a life total, for as long as another tap would merge with it. */
-const useLifeSwing = (playerId: string): StoreApi<number> => {
+const FloatingDelta = ({playerId, box, testID}: FloatingDeltaProps) => {
   const {games} = useStores();
   const [swing] = useState(() => createStore(() => 0));
+  const shown = useSharedValue(false);
+  const rise = useAnimatedStyle(() => ({
+    transform: [{translateY: shown.get() ? withTiming(0, RISE) : 6}],
+  }));
+
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
+    const show = (amount: number) => {
+      if (!amount !== !swing.getState()) {
+        shown.set(amount !== 0);
+      }
+      swing.setState(amount);
+    };
     const unsubscribe = games.subscribe(({session: now}, {session: was}) => {
       const amount =
         was && now && was.game.id === now.game.id
           ? lifeSwing(was, now, playerId)
           : undefined;
       if (amount !== undefined) {
-        swing.setState(amount);
+        show(amount);
         clearTimeout(timer);
-        timer = setTimeout(() => swing.setState(0), MERGE_WINDOW_MS);
+        timer = setTimeout(() => show(0), MERGE_WINDOW_MS);
       }
     });
     return () => {
       unsubscribe();
       clearTimeout(timer);
     };
-  }, [games, playerId, swing]);
-  return swing;
-};
+  }, [games, playerId, swing, shown]);
 
-const textOf = (amount: number): string =>
-  amount === 0 ? '' : signed(amount, capped);
-
-/** Only this renders on the taps in the middle of a run. */
-const Figures = ({swing}: {swing: StoreApi<number>}) => useStore(swing, textOf);
-
-const FloatingDelta = ({playerId, box, testID}: FloatingDeltaProps) => {
-  const swing = useLifeSwing(playerId);
-  const sign = useStore(swing, Math.sign);
-  // Sized for at least three figures, so that it does not jump at 10.
-  const length = useStore(swing, amount => Math.max(3, textOf(amount).length));
-  const motion = useMotion(sign ? RISE : SINK);
   return (
-    <Animated.View
-      aria-hidden
-      style={[
-        panelStyles.placed,
-        common.centre,
-        box,
-        sign ? styles.risen : styles.sunk,
-        sign > 0 && styles.gain,
-        sign < 0 && styles.loss,
-        motion,
-      ]}>
-      <FittedText
-        testID={testID}
-        style={[
-          panelStyles.figures,
-          styles.ink,
-          {
-            fontSize: figureSize(length, {
-              width: box.width - 4,
-              height: box.height * 0.8,
-            }),
-          },
-        ]}>
-        <Figures swing={swing} />
-      </FittedText>
+    <Animated.View aria-hidden style={[panelStyles.placed, box, rise]}>
+      <Pill swing={swing} box={box} testID={testID} />
     </Animated.View>
   );
 };
 
 const styles = StyleSheet.create({
-  sunk: {transform: [{translateY: 8}]},
-  risen: {borderRadius: radius.round, transform: [{translateY: 0}]},
-  ink: {color: colors.onBright},
+  pill: {
+    color: colors.onBright,
+    textAlign: 'center',
+    borderRadius: radius.round,
+  },
   gain: {backgroundColor: colors.gain},
   loss: {backgroundColor: colors.loss},
 });

@@ -12,7 +12,6 @@ import type {Attacker} from '../../../wording/attackers';
 import {hitOptionNames} from '../../../wording/terms';
 import {distanceToLethal} from '../../amount/padWording';
 import {hitRequest} from '../../amount/requests';
-import {lethalAnswers} from '../../amount/usePad';
 import {useOverlays} from '../overlays';
 import GaugeStepper from './GaugeStepper';
 
@@ -29,12 +28,11 @@ const DamageRow = ({
 }: DamageRowProps) => {
   const {editSheet} = useOverlays();
   const cell = cellOf(player.id, commander);
-  const request = hitRequest(cell);
   const standing = useSession(session => {
-    const {game, tallies} = session;
+    const hit = {...cell, ...keywordsOf(session.tallies, cell)};
     return [
-      distanceToLethal(tallies, cell, lethalAnswers(session, request)[0]),
-      ...hitOptionNames({...cell, ...keywordsOf(tallies, cell)}, game.players),
+      distanceToLethal(session, hit),
+      ...hitOptionNames(hit, session.game.players),
     ].join(' · ');
   });
   const id = `damage-${owner.seat}-${commander.commanderIndex}`;
@@ -56,7 +54,9 @@ const DamageRow = ({
       <Tappable
         testID={`${id}-enter`}
         aria-label={`Enter a hit from ${name}. ${standing}`}
-        onPress={() => editSheet(player.seat, {request, from: 'tabs'})}
+        onPress={() =>
+          editSheet(player.seat, {request: hitRequest(cell), from: 'tabs'})
+        }
         style={[common.centre, styles.hit, {width: 52 * useScale()}]}>
         <Label
           maxFontSizeMultiplier={1.4}
