@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import type {Player} from '../game/types';
 import {common} from '../theme';
-import {shortLabels} from '../wording/names';
+import {playerLabels} from '../wording/names';
 import {fitWording} from '../wording/textFit';
 import FittedText from './FittedText';
 
@@ -12,16 +12,10 @@ interface PlayerBadgeProps {
   size?: number;
 }
 
-/** A list draws a badge on every row, all from the same players. */
-const knownLabels = new WeakMap<readonly Player[], string[]>();
-
 /** A player's short label on their colour. */
 const PlayerBadge = ({player, players, size = 32}: PlayerBadgeProps) => {
-  const labels =
-    knownLabels.get(players) ?? shortLabels(players.map(({name}) => name));
-  knownLabels.set(players, labels);
   const {text, fontSize} = fitWording(
-    [labels[player.seat]],
+    playerLabels(players)[player.seat].slice(-1),
     size * 0.9,
     size * 0.6,
   );

@@ -1,7 +1,7 @@
 import {commandersOf} from '../game/commanders';
 import type {Commander} from '../game/moves';
 import type {Player} from '../game/types';
-import {commanderName, isNameShared, isSameName, shortLabels} from './names';
+import {commanderName, isNameShared, labelsOf} from './names';
 
 /** A commander, as it is shown. */
 export interface Attacker {
@@ -16,20 +16,6 @@ export interface Attacker {
   /** One or two for partners that share a label; otherwise none. */
   pips: number;
 }
-
-const firstWord = (name: string): string => name.split(/[ ,]/)[0] || name;
-
-const labelsOf = (names: string[]): string[][] => {
-  const bare = names.map(name => name.replace(/^the /i, ''));
-  const words = bare.map(firstWord);
-  return shortLabels(bare).map((short, index) => {
-    const [name, word] = [names[index], words[index]];
-    const isWordShared = names.some(
-      (other, place) => other !== name && isSameName(words[place], word),
-    );
-    return isWordShared ? [name, short] : [name, word, short];
-  });
-};
 
 /** Each player's commanders, by seat. */
 export const attackersOf = (

@@ -76,3 +76,33 @@ export const shortLabels = (names: string[]): string[] => {
     return first.toUpperCase() + rest.join('');
   });
 };
+
+const UNNAMED = /^Player (\d)$/;
+
+const firstWord = (name: string): string => name.split(/[ ,]/)[0] || name;
+
+/** For each name, its forms from the longest to the shortest: "Tymna the Weaver", "Tymna", "T". */
+export const labelsOf = (names: string[]): string[][] => {
+  const bare = names.map(name => name.replace(/^the /i, ''));
+  const words = bare.map(firstWord);
+  return shortLabels(bare).map((short, index) => {
+    const [name, word] = [names[index], words[index]];
+    const isWordShared = names.some(
+      (other, place) => other !== name && isSameName(words[place], word),
+    );
+    if (UNNAMED.test(name)) {
+      return [name, name.replace(UNNAMED, 'P$1')];
+    }
+    return isWordShared ? [name, short] : [name, word, short];
+  });
+};
+
+const knownLabels = new WeakMap<readonly Player[], string[][]>();
+
+/** `labelsOf` the players' names, by seat. Every row and panel asks, so they are worked out once. */
+export const playerLabels = (players: readonly Player[]): string[][] => {
+  const labels =
+    knownLabels.get(players) ?? labelsOf(players.map(({name}) => name));
+  knownLabels.set(players, labels);
+  return labels;
+};

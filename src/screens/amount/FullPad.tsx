@@ -100,7 +100,7 @@ const FullPad = ({request, size, onChange, onBack, onClose}: FullPadProps) => {
             fontSize={17 * scale}
           />
         }
-        subtitle={step === 'commander' ? WHICH_PARTNER : pad.subtitle}
+        subtitle={step === 'commander' ? WHICH_PARTNER : pad.subtitles[0]}
         onBack={onBack}
         onClose={onClose}
       />

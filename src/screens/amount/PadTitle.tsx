@@ -1,10 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 import FittedText from '../../components/FittedText';
 import Pips from '../../components/Pips';
+import {findPlayer} from '../../game/players';
 import {usePlayers} from '../../state/hooks';
 import {common, space} from '../../theme';
 import {useAnnouncement} from '../../touch/screenReader';
 import type {Attacker} from '../../wording/attackers';
+import {isolate, playerLabels} from '../../wording/names';
 import {fitText, fitWording} from '../../wording/textFit';
 import {padTitle} from './padWording';
 import type {Draft} from './requests';
@@ -18,17 +20,26 @@ interface PadTitleProps {
 
 /** Who does what to whom, with an attacker on its owner's colour. */
 const PadTitle = ({draft, attacker, width, fontSize}: PadTitleProps) => {
-  const title = padTitle(draft, usePlayers());
-  const spoken = attacker ? `${attacker.name} ${title}` : title;
+  const players = usePlayers();
+  const {seat, name} = findPlayer(players, draft.playerId);
+  const spoken = [attacker?.name, padTitle(draft, isolate(name))]
+    .filter(Boolean)
+    .join(' ');
   useAnnouncement(spoken);
+
   const {labels = ['']} = attacker ?? {};
   const label =
     labels.find(one => fitText(one, width * 0.45, fontSize) === fontSize) ??
     labels[labels.length - 1];
-  const size = {
-    fontSize: fitWording([`${label}${title}`], width - space.xl, fontSize)
-      .fontSize,
-  };
+  // The name gives way, so that the verb is never cut.
+  const {text, ...size} = fitWording(
+    playerLabels(players)[seat].map(
+      one => label + padTitle(draft, isolate(one)),
+    ),
+    width - (attacker ? space.xl : 0),
+    fontSize,
+  );
+  const title = text.slice(label.length);
   return (
     <View accessible role="heading" aria-label={spoken} style={styles.line}>
       {attacker && (

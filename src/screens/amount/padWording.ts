@@ -2,8 +2,7 @@ import {LETHAL_COMMANDER_DAMAGE} from '../../game/elimination';
 import {isLethal} from '../../game/forecast';
 import {readGauge} from '../../game/gauges';
 import type {DamageCell, HitOptions} from '../../game/moves';
-import type {Player, Session} from '../../game/types';
-import {nameOf} from '../../wording/names';
+import type {Session} from '../../game/types';
 import {COUNTER_LOOKS, hitOptionNames} from '../../wording/terms';
 import type {Draft} from './requests';
 
@@ -20,8 +19,7 @@ export const distanceToLethal = (
 };
 
 /** A hit's title follows its attacker's name. */
-export const padTitle = (draft: Draft, players: readonly Player[]): string => {
-  const name = nameOf(players, draft.playerId);
+export const padTitle = (draft: Draft, name: string): string => {
   switch (draft.type) {
     case 'commander':
       return draft.amount > 0 ? `hits ${name}` : `hit ${name} for less`;
@@ -43,17 +41,22 @@ export const padTitle = (draft: Draft, players: readonly Player[]): string => {
   }
 };
 
-/** How things stand, and what the amount will do. */
-export const padSubtitle = (session: Session, draft: Draft): string => {
+/** How things stand and what the amount will do, from the longest wording to the shortest. */
+export const padSubtitles = (session: Session, draft: Draft): string[] => {
   const {game, tallies} = session;
-  if (draft.type === 'commander') {
+  if (draft.type !== 'commander') {
     return [
-      distanceToLethal(session, draft),
-      ...(draft.infect || draft.noLifeLoss ? [] : ['costs life']),
-      ...hitOptionNames(draft, game.players),
-    ].join(' · ');
+      'victimIds' in draft
+        ? 'Players who are out lose none'
+        : `Now at ${readGauge(tallies, draft)}`,
+    ];
   }
-  return 'victimIds' in draft
-    ? 'Players who are out lose none'
-    : `Now at ${readGauge(tallies, draft)}`;
+  const distance = distanceToLethal(session, draft);
+  const cost = draft.infect || draft.noLifeLoss ? [] : ['costs life'];
+  const options = hitOptionNames(draft, game.players);
+  return [
+    [distance, ...cost, ...options].join(' · '),
+    [distance, ...options].join(' · '),
+    options.join(', ') || distance,
+  ];
 };

@@ -1,5 +1,5 @@
+import {replaceEqualDeep} from '@tanstack/react-query';
 import {useMemo} from 'react';
-import {useShallow} from 'zustand/react/shallow';
 import {lastHit} from '../../game/commanders';
 import {LETHAL_COMMANDER_DAMAGE} from '../../game/elimination';
 import {lethalAmounts} from '../../game/forecast';
@@ -9,7 +9,7 @@ import {requireSession} from '../../state/gameStore';
 import {useSession, useStores} from '../../state/hooks';
 import {announce} from '../../touch/screenReader';
 import {describeEntry} from '../../wording/describeEntry';
-import {padSubtitle} from './padWording';
+import {padSubtitles} from './padWording';
 import {answerTo, currentDraft} from './requests';
 import type {AmountRequest} from './requests';
 
@@ -17,43 +17,44 @@ import type {AmountRequest} from './requests';
 export const MOST_AMOUNT = LETHAL_COMMANDER_DAMAGE;
 
 export interface Pad {
-  subtitle: string;
+  subtitles: string[];
   lethal: number[];
   /** The commander's last hit, or the amount that is being corrected. */
   marked?: number;
 }
 
-/** What a pad shows. It is flat while selected, so that other players' taps do not redraw the pad. */
-export const usePad = (request: AmountRequest): Pad => {
-  const select = useMemo(() => {
-    const work = (session: Session) => {
-      const draft = currentDraft(session.tallies, request);
-      const lethal = lethalAmounts(
-        session,
-        size => answerTo(session.tallies, request, size),
-        MOST_AMOUNT,
-      );
-      if (request.eventId) {
-        const size = Math.abs(draft.amount);
-        return [`Entered as ${size}`, size, ...lethal] as const;
-      }
-      const marked =
-        draft.type === 'commander'
-          ? lastHit(session.tallies, draft)
-          : undefined;
-      return [padSubtitle(session, draft), marked, ...lethal] as const;
-    };
-    // React asks several times for each change.
-    let last: {session: Session; result: ReturnType<typeof work>} | undefined;
-    return (session: Session) => {
-      last =
-        last?.session === session ? last : {session, result: work(session)};
-      return last.result;
-    };
-  }, [request]);
-  const [subtitle, marked, ...lethal] = useSession(useShallow(select));
-  return {subtitle, marked, lethal};
+const padOf = (session: Session, request: AmountRequest): Pad => {
+  const {tallies} = session;
+  const draft = currentDraft(tallies, request);
+  const lethal = lethalAmounts(
+    session,
+    size => answerTo(tallies, request, size),
+    MOST_AMOUNT,
+  );
+  if (request.eventId) {
+    const marked = Math.abs(draft.amount);
+    return {subtitles: [`Entered as ${marked}`], lethal, marked};
+  }
+  const marked =
+    draft.type === 'commander' ? lastHit(tallies, draft) : undefined;
+  return {subtitles: padSubtitles(session, draft), lethal, marked};
 };
+
+/** What a pad shows. It keeps its identity while that stays the same, so other players' taps do not redraw it. */
+export const usePad = (request: AmountRequest): Pad =>
+  useSession(
+    useMemo(() => {
+      let seen: Session | undefined;
+      let pad: Pad;
+      return session => {
+        if (session !== seen) {
+          seen = session;
+          pad = replaceEqualDeep(pad, padOf(session, request));
+        }
+        return pad;
+      };
+    }, [request]),
+  );
 
 /** Plays an amount, or another move in its place, as one event. */
 export const useAnswer = (

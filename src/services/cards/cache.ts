@@ -23,7 +23,7 @@ export interface Cache {
 
 /** An upper bound: no UTF-16 unit takes more than three bytes. */
 const sizeOf = (text: string): number =>
-  text.length + 2 * text.replace(/[ -~]+/g, '').length;
+  text.length + 2 * (text.match(/[^ -~]/g)?.length ?? 0);
 
 /** The oldest entries make way for new ones, except those whose keys are `lasting`. */
 export const createCache = (

@@ -4,6 +4,7 @@ import {placeStyle, seenSize} from '../../../seating/places';
 import {colors, common, radius} from '../../../theme';
 import Layer from '../../../touch/Layer';
 import {isDimmed, useOverlay} from '../overlays';
+import {planPad} from './padPlan';
 import PanelBody from './PanelBody';
 import type {PanelProps} from './PanelBody';
 import PanelPad from './PanelPad';
@@ -13,21 +14,25 @@ const Panel = (props: PanelProps) => {
   const {player, place, rivals} = props;
   const {seat, color} = player;
   const request = useOverlay(({pads}) => pads[seat]);
+  const size = seenSize(place);
+  // A window can shrink under an open pad.
+  const padPlan = request && planPad(size);
   const dimmed = useOverlay(state => isDimmed(state, seat));
   return (
     <Layer
       testID={`panel-${seat}`}
       covered={dimmed}
       style={[placeStyle(place), styles.panel, {backgroundColor: color}]}>
-      <Layer covered={!!request} style={common.fill}>
+      <Layer covered={!!padPlan} style={common.fill}>
         <PanelBody {...props} />
       </Layer>
-      {request && (
+      {padPlan && (
         <PanelPad
           player={player}
           request={request}
           attackers={rivals.attackers}
-          size={seenSize(place)}
+          size={size}
+          plan={padPlan}
         />
       )}
       {dimmed && (

@@ -2,7 +2,9 @@ import {StyleSheet} from 'react-native';
 import FittedText from '../../../components/FittedText';
 import type {Player} from '../../../game/types';
 import type {Box} from '../../../geometry';
+import {usePlayers} from '../../../state/hooks';
 import {colors, space} from '../../../theme';
+import {playerLabels} from '../../../wording/names';
 import {artCredit} from '../../../wording/terms';
 import {fitText, fitWording} from '../../../wording/textFit';
 import {placeFigures} from './facePlan';
@@ -16,14 +18,17 @@ interface PanelLabelsProps {
 }
 
 const LEAST_CREDIT = 5;
+/** In less room than this, a name cut short says less than its short label. */
+const LEAST_CUT_NAME = 64;
 const FULL_CREDIT_WIDTH = 150;
 
 /** The name, the marks of the two halves, and an artist's credit. */
 const PanelLabels = ({player, plan, onArt}: PanelLabelsProps) => {
   const {seat, name, color} = player;
   const {left, top, width, height} = plan.name;
-  const {fontSize} = fitWording(
-    [name],
+  const labels = playerLabels(usePlayers())[seat];
+  const {text, fontSize} = fitWording(
+    width < LEAST_CUT_NAME ? labels : [name],
     width - (onArt ? space.sm : 0),
     height * 0.78,
   );
@@ -52,7 +57,7 @@ const PanelLabels = ({player, plan, onArt}: PanelLabelsProps) => {
           {left, top, maxWidth: width, lineHeight: height, fontSize},
           onArt && [styles.onArt, {backgroundColor: color}],
         ]}>
-        {name}
+        {text}
       </FittedText>
       {mark('+', plan.plus)}
       {mark('−', plan.minus)}

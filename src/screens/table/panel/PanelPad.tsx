@@ -18,7 +18,7 @@ import type {AmountRequest} from '../../amount/requests';
 import {attackersIn} from '../../amount/useAttackers';
 import {useAnswer, usePad} from '../../amount/usePad';
 import {useOverlays} from '../overlays';
-import {planPad} from './padPlan';
+import type {PadPlan} from './padPlan';
 import {useAsk} from './useAsk';
 
 interface PanelPadProps {
@@ -26,6 +26,7 @@ interface PanelPadProps {
   request: AmountRequest;
   attackers: Attacker[][];
   size: Size;
+  plan: PadPlan;
 }
 
 const LEFT_ALONE_MS = 8000;
@@ -57,6 +58,7 @@ const PanelPad = ({
   request,
   attackers,
   size,
+  plan,
 }: PanelPadProps) => {
   const {setPad, openSheet} = useOverlays();
   const close = () => setPad(seat);
@@ -65,18 +67,13 @@ const PanelPad = ({
   const pad = usePad(request);
   const life = useSession(({tallies}) => capped(tallies[id].life));
   const leaving = useLeaving(seat, request);
-  const plan = planPad(size);
-  if (!plan) {
-    return null;
-  }
-
   const {header, keys, amounts} = plan;
   const {partners, attacker} = attackersIn(attackers, request);
   const asksWhich = request.step === 'commander';
   const lifeSize = header * 0.8;
   const textWidth = size.width - 2 * space.md - life.length * lifeSize * 0.5;
   const subtitle = fitWording(
-    asksWhich ? [WHICH_PARTNER] : [pad.subtitle],
+    asksWhich ? [WHICH_PARTNER] : pad.subtitles,
     textWidth,
     header * 0.33,
   );

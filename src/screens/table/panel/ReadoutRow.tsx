@@ -12,12 +12,22 @@ interface ReadoutRowProps extends Size {
   readout: Readout;
 }
 
+/** Five letters, and two figures, of the smallest text. */
+const LABEL_WIDTH = 27;
+const LEAST_VALUE = 13;
+
 const ReadoutRow = ({
   readout: {mark, values},
   width,
   height,
 }: ReadoutRowProps) => {
-  const markWidth = width * 0.4;
+  const markWidth =
+    'icon' in mark
+      ? width * 0.4
+      : Math.min(
+          Math.max(LABEL_WIDTH, width * 0.4),
+          width - values.length * LEAST_VALUE,
+        );
   const valueWidth = (width - markWidth) / values.length;
   const label =
     'labels' in mark && fitWording(mark.labels, markWidth - 2, height * 0.62);

@@ -41,7 +41,10 @@ const SheetButton = ({player, box, tint, untiled}: SheetButtonProps) => {
   const width = box.width - 2 * CONTROL_GAP;
   const room = box.height - 2 * CONTROL_GAP;
   const rows = readoutsOf(seat, counts, untiled, Math.floor(room / LEAST_ROW));
-  const height = Math.min(room / rows.length, Math.max(24, room * 0.45));
+  const height = Math.min(
+    room / rows.length,
+    Math.max(22, Math.min(width, room) * 0.42),
+  );
   const dots = Math.min(
     room - rows.length * height,
     Math.min(width, room) * 0.55,

@@ -74,7 +74,7 @@ const beside = (
 
   const tileRows = Math.ceil(opponents / columns);
   const tilesHeight = hasRail
-    ? Math.min(height, tileRows * 84 * scale)
+    ? Math.min(height, tileRows * 68 * scale)
     : (height / rows) * tileRows;
   const area = {
     ...block,

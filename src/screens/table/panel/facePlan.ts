@@ -38,12 +38,15 @@ export const planFace = (
         header.top + (header.height + line) / 2,
       )
     : between(left, main.top + 5, right, main.top + 5 + line);
-  const top = header ? main.top + 4 : labels.top + line;
+  const deltaWidth = line * 1.9;
+  // Where the two cannot share a line, the delta stands under the name.
+  const sharesLine = labels.width >= 2.5 * deltaWidth;
+  const deltaTop = labels.top + (sharesLine ? 0 : line);
+  const top = header ? main.top + 4 : deltaTop + line;
   const bottom = main.top + main.height - 4;
   const creditTop = bottom - (hasCredit ? 9 * scale : 0);
   // Under a name, the status's room is kept even when empty, to hold the total in the middle.
   const statusTop = creditTop - (header && !hasStatus ? 0 : line * 0.85);
-  const deltaWidth = line * 1.9;
   const mark = (isTight ? 9 : 13) * scale;
   const middle = panel.height / 2;
   const markBox = (from: number) => ({
@@ -59,10 +62,11 @@ export const planFace = (
     panel.width - 2 * margin >=
     Math.min(1.9 * (statusTop - top), 0.85 * (right - left - mark));
   return {
-    name: {...labels, width: labels.width - deltaWidth},
+    name: {...labels, width: labels.width - (sharesLine ? deltaWidth : 0)},
     delta: {
       ...labels,
       left: labels.left + labels.width - deltaWidth,
+      top: deltaTop,
       width: deltaWidth,
     },
     plus: markBox(-2.5),

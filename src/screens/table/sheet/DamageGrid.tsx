@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Icon from '../../../components/Icon';
 import Label from '../../../components/Label';
 import Tappable from '../../../components/Tappable';
@@ -7,6 +7,7 @@ import {commanderKey} from '../../../game/gauges';
 import type {Player} from '../../../game/types';
 import {useSession} from '../../../state/hooks';
 import {colors, common, space, type} from '../../../theme';
+import Layer from '../../../touch/Layer';
 import type {Attacker} from '../../../wording/attackers';
 import {isolate} from '../../../wording/names';
 import {useAttackers} from '../../amount/useAttackers';
@@ -40,7 +41,7 @@ const DamageGrid = ({player}: DamageGridProps) => {
   );
 
   return (
-    <View style={styles.grid}>
+    <Layer look={attackers.flat().length} style={styles.grid}>
       <Label
         role="heading"
         numberOfLines={1}
@@ -66,7 +67,7 @@ const DamageGrid = ({player}: DamageGridProps) => {
           <Icon name="chevron-right" size={18} color={colors.textMuted} />
         </Tappable>
       )}
-    </View>
+    </Layer>
   );
 };
 

@@ -7,7 +7,7 @@ import Tabs from '../../../components/Tabs';
 import {exitOf} from '../../../game/standings';
 import {usePlayers, useSession} from '../../../state/hooks';
 import {colors, type} from '../../../theme';
-import {exitCause} from '../../../wording/terms';
+import {REASON_NAMES} from '../../../wording/terms';
 import {useOverlays} from '../overlays';
 import type {OpenSheet} from '../overlays';
 import GameTab from './GameTab';
@@ -26,11 +26,11 @@ const PlayerSheet = ({
   const {editSheet, closeSheet} = useOverlays();
   const player = usePlayers()[seat];
   const life = useSession(({tallies}) => tallies[player.id].life);
-  const out = useSession(({game, latest}) => {
+  const out = useSession(({latest}) => {
     const exit = exitOf(latest, player.id);
     const time =
       exit && new Date(exit.event.at).toLocaleTimeString(undefined, CLOCK);
-    return exit && `Out at ${time}: ${exitCause(exit, game.players)}`;
+    return exit && `Out at ${time}: ${REASON_NAMES[exit.reason]}`;
   });
   const [tab, setTab] = useState<keyof typeof TABS>('game');
 

@@ -26,7 +26,9 @@ const StripMessage = ({width, message}: StripMessageProps) => {
       {message ? (
         <>
           <FittedText numberOfLines={roomy ? 1 : 2} style={size}>
-            {message.text}
+            {width > 100
+              ? message.text
+              : message.text.replace('commander damage', 'hit')}
           </FittedText>
           {!!message.who && (
             <FittedText numberOfLines={1} style={[size, styles.who]}>
