@@ -1,6 +1,6 @@
 import {clamp} from '../clamp';
 import {isSameGauge, lifeOf, readGauge} from './gauges';
-import {resolveHit} from './hits';
+import {hitPushes} from './hits';
 import type {Push} from './hits';
 import type {Effect, Gauge, Move} from './moves';
 import type {Tallies} from './types';
@@ -21,7 +21,7 @@ const pushesOf = (tallies: Tallies, move: Move): Push[] => {
       return [{gauge, by: move.amount - from}];
     }
     case 'commander':
-      return resolveHit(tallies, move).pushes;
+      return hitPushes(tallies, move);
     case 'eachOpponent':
       return move.victimIds.map(id => life(id, -move.amount));
     case 'drain': {
@@ -57,7 +57,10 @@ const LARGEST = 999_999_999_999_999;
 export const effectsOf = (tallies: Tallies, move: Move): Effect[] => {
   const effects: Effect[] = [];
   for (const {gauge, by} of pushesOf(tallies, move)) {
-    let effect = effectOn(effects, gauge);
+    if (by === 0) {
+      continue;
+    }
+    let effect = effects.length > 0 ? effectOn(effects, gauge) : undefined;
     if (!effect) {
       const before = readGauge(tallies, gauge);
       effect = {gauge, before, after: before};

@@ -36,20 +36,14 @@ const pushesOf = (hit: Hit, points: number, hits: number): Push[] => {
   return pushes;
 };
 
-/** What a hit pushes, and the stack that it leaves. A point taken back reverses whatever it did. */
-export const resolveHit = (
-  tallies: Tallies,
-  hit: Hit,
+/** Takes points off the top of a stack, each with whatever it did. */
+const takeOff = (
+  from: HitStack | undefined,
+  count: number,
 ): {pushes: Push[]; stack?: HitStack} => {
-  let stack = tallies[hit.playerId].hitsTaken[commanderKey(hit)];
-  if (hit.amount > 0) {
-    return {
-      pushes: pushesOf(hit, hit.amount, 1),
-      stack: {hit, points: hit.amount, under: stack},
-    };
-  }
   const pushes: Push[] = [];
-  for (let owed = -hit.amount; owed > 0 && stack;) {
+  let stack = from;
+  for (let owed = count; owed > 0 && stack;) {
     const points = Math.min(owed, stack.points);
     const left: number = stack.points - points;
     pushes.push(...pushesOf(stack.hit, -points, left ? 0 : -1));
@@ -57,4 +51,22 @@ export const resolveHit = (
     owed -= points;
   }
   return {pushes, stack};
+};
+
+const stackBefore = (tallies: Tallies, hit: Hit): HitStack | undefined =>
+  tallies[hit.playerId].hitsTaken[commanderKey(hit)];
+
+export const hitPushes = (tallies: Tallies, hit: Hit): Push[] =>
+  hit.amount > 0
+    ? pushesOf(hit, hit.amount, 1)
+    : takeOff(stackBefore(tallies, hit), -hit.amount).pushes;
+
+export const stackAfter = (
+  tallies: Tallies,
+  hit: Hit,
+): HitStack | undefined => {
+  const under = stackBefore(tallies, hit);
+  return hit.amount > 0
+    ? {hit, points: hit.amount, under}
+    : takeOff(under, -hit.amount).stack;
 };

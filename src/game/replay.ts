@@ -1,8 +1,8 @@
 import {effectsOf} from './effects';
 import {newestFirst} from './log';
 import type {Change} from './moves';
-import {startingTallies, talliesAfter} from './tallies';
-import type {Entry, Game, GameEvent, Log, Session} from './types';
+import {applyMove, startingTallies, talliesAfter} from './tallies';
+import type {Entry, Game, GameEvent, Log, Session, Tallies} from './types';
 
 interface Verdict {
   change?: Change;
@@ -23,10 +23,12 @@ const verdictsIn = (events: GameEvent[]): Map<string, Verdict> => {
   return verdicts;
 };
 
-const playOn = (game: Game, events: GameEvent[], from?: Entry): Session => {
-  const verdicts = verdictsIn(events);
-  let latest = from;
-  let tallies = from?.after ?? startingTallies(game);
+const playOn = (
+  game: Game,
+  events: GameEvent[],
+  verdicts: Map<string, Verdict>,
+  {latest, tallies = latest?.after ?? startingTallies(game)}: Partial<Session>,
+): Session => {
   for (const event of events) {
     const verdict = verdicts.get(event.id);
     const move = verdict?.change ?? event.move;
@@ -47,8 +49,40 @@ const playOn = (game: Game, events: GameEvent[], from?: Entry): Session => {
   return {game, tallies, latest, windows: {}};
 };
 
-export const openSession = (game: Game): Session =>
-  playOn(game, game.log.flat());
+/** The tallies after these events, with no entry or copy made on the way. */
+const runThrough = (
+  game: Game,
+  events: GameEvent[],
+  verdicts: Map<string, Verdict>,
+): Tallies => {
+  const tallies = startingTallies(game);
+  const inPlace = (playerId: string) => tallies[playerId];
+  const reset = events
+    .map(({move, undone}) => move.type === 'reset' && !undone)
+    .lastIndexOf(true);
+  for (const event of events.slice(reset + 1)) {
+    const verdict = verdicts.get(event.id);
+    if (!event.undone && !verdict?.removed) {
+      const move = verdict?.change ?? event.move;
+      applyMove(tallies, move, effectsOf(tallies, move), inPlace);
+    }
+  }
+  return tallies;
+};
+
+/** The entries before the `recent` last are worked out only when something looks back that far. */
+export const openSession = (game: Game, recent = 128): Session => {
+  const events = Array<GameEvent>().concat(...game.log);
+  const verdicts = verdictsIn(events);
+  const older = events.slice(0, -recent);
+  const tallies = runThrough(game, older, verdicts);
+  const session = playOn(game, events.slice(-recent), verdicts, {tallies});
+  let earlier: Session | undefined;
+  Object.defineProperty([...backFrom(session.latest)].pop() ?? {}, 'previous', {
+    get: () => (earlier ??= playOn(game, older, verdicts, {})).latest,
+  });
+  return session;
+};
 
 /**
  * The session with a log that agrees with its own before `eventId`. Only the events from there on
@@ -71,7 +105,8 @@ export const replayFrom = (
     }
     events.push(event);
   }
-  return playOn({...game, log}, events.reverse(), from);
+  events.reverse();
+  return playOn({...game, log}, events, verdictsIn(events), {latest: from});
 };
 
 /** The id of the first event that works out differently with this one than without it. */

@@ -1,5 +1,5 @@
 import {commanderKey} from './gauges';
-import {resolveHit} from './hits';
+import {stackAfter} from './hits';
 import type {Commander, Effect, Move} from './moves';
 import type {GameSummary, Tallies, Tally} from './types';
 
@@ -16,7 +16,7 @@ export const startingTallies = (game: GameSummary): Tallies => {
     keywords: {},
     lastHits: {},
   };
-  return Object.fromEntries(game.players.map(({id}) => [id, tally]));
+  return Object.fromEntries(game.players.map(({id}) => [id, {...tally}]));
 };
 
 const writeFor = <
@@ -30,21 +30,13 @@ const writeFor = <
   tally[field] = {...tally[field], [commanderKey(commander)]: value};
 };
 
-/** The tallies with a move's effects, and with what later moves need to know of it. */
-export const talliesAfter = (
-  game: GameSummary,
+/** Writes a move's effects, and what later moves need to know of it, to the tallies that `edit` gives. */
+export const applyMove = (
   before: Tallies,
   move: Move,
   effects: Effect[],
-): Tallies => {
-  const after = {...before};
-  // A launch replays the whole log, so each tally is copied at most once for a move.
-  const edit = (playerId: string): Tally => {
-    if (after[playerId] === before[playerId]) {
-      after[playerId] = {...before[playerId]};
-    }
-    return after[playerId];
-  };
+  edit: (playerId: string) => Tally,
+): void => {
   for (const effect of effects) {
     const {gauge} = effect;
     if (gauge.type === 'commander') {
@@ -54,8 +46,6 @@ export const talliesAfter = (
     }
   }
   switch (move.type) {
-    case 'reset':
-      return startingTallies(game);
     case 'conceded':
     case 'cantLose':
       edit(move.playerId)[move.type] = move.on;
@@ -64,12 +54,30 @@ export const talliesAfter = (
       writeFor(edit(move.sourcePlayerId), 'keywords', move, move.keywords);
       break;
     case 'commander': {
-      const {stack} = resolveHit(before, move);
+      const stack = stackAfter(before, move);
       writeFor(edit(move.playerId), 'hitsTaken', move, stack);
       if (move.amount > 0 && !move.stepped) {
         writeFor(edit(move.sourcePlayerId), 'lastHits', move, move.amount);
       }
     }
   }
+};
+
+export const talliesAfter = (
+  game: GameSummary,
+  before: Tallies,
+  move: Move,
+  effects: Effect[],
+): Tallies => {
+  if (move.type === 'reset') {
+    return startingTallies(game);
+  }
+  const after = {...before};
+  applyMove(before, move, effects, playerId => {
+    if (after[playerId] === before[playerId]) {
+      after[playerId] = {...before[playerId]};
+    }
+    return after[playerId];
+  });
   return after;
 };

@@ -118,7 +118,12 @@ test('undoing everything restores the start, and redoing it restores the end', (
 test('a session built action by action equals one opened from its log', () => {
   forAllGames(game => {
     const {session} = playBoth(game).table;
-    expect(openSession(session.game)).toEqual({...session, windows: {}});
+    for (const recent of [1, 7, undefined]) {
+      expect(openSession(session.game, recent)).toEqual({
+        ...session,
+        windows: {},
+      });
+    }
   });
 });
 

@@ -34,8 +34,12 @@ export const openDatabase = (storage: KeyValueStorage): Database => {
   const list = async (): Promise<Map<string, number>> => {
     const found = new Map<string, number>();
     for (const name of await storage.getAllKeys()) {
-      const [key, edition = 0] = name.split('#');
-      found.set(key, Math.max(Number(edition), found.get(key) ?? 0));
+      const mark = name.indexOf('#');
+      const key = mark < 0 ? name : name.slice(0, mark);
+      const edition = mark < 0 ? 0 : Number(name.slice(mark + 1));
+      if (edition >= (found.get(key) ?? 0)) {
+        found.set(key, edition);
+      }
     }
     return (editions ??= found);
   };
