@@ -140,9 +140,9 @@ test('History filters by player', async ({phone}) => {
   await expect(phone.find('history-event')).toHaveText([/40 → 39/]);
 });
 
-for (const [reducedMotion, started] of [
-  ['no-preference', ['transitionrun', 'animationstart']],
-  ['reduce', []],
+for (const [reducedMotion, moves] of [
+  ['no-preference', true],
+  ['reduce', false],
 ]) {
   test(`the delta and the sheet follow the motion setting: ${reducedMotion}`, async ({
     phone,
@@ -151,16 +151,21 @@ for (const [reducedMotion, started] of [
     await page.emulateMedia({reducedMotion});
     await phone.relaunch();
     await phone.startGame();
+    await phone.freezeTime();
+    await phone.tapTimes('plus-0', 1);
+    const places = new Set();
+    for (const ms of [50, 40, 500]) {
+      await phone.wait(ms);
+      places.add(JSON.stringify(await phone.box('delta-0')));
+    }
+    expect(places.size).toBe(moves ? 3 : 1);
+
     await page.evaluate(() => {
-      window.started = [];
-      for (const type of ['transitionrun', 'animationstart']) {
-        document
-          .getElementById('root')
-          .addEventListener(type, () => window.started.push(type));
-      }
+      window.animated = false;
+      addEventListener('animationstart', () => (window.animated = true));
     });
-    await phone.tap('plus-0', 'open-sheet-0', 'sheet-close');
-    expect(await page.evaluate(() => window.started)).toEqual(started);
+    await phone.tap('open-sheet-0', 'sheet-close');
+    expect(await page.evaluate(() => window.animated)).toBe(moves);
   });
 }
 

@@ -1,12 +1,14 @@
-import {layoutsFor} from '../src/seating/layouts';
-import {crowdedGame, storedGames} from '../test/support/sampleGames';
-import {expect, expectLives, test} from './support/test';
-
-const SIZES = [
-  [320, 568],
-  [390, 844],
-  [820, 1180],
-];
+import {WINDOWS} from '../test/phone/harness/windows';
+import {
+  SEATINGS,
+  fullestGame,
+  midGame,
+  namesIn,
+} from '../test/support/busyTables';
+import {legibilityFaults} from '../test/support/legibility';
+import {storedGames} from '../test/support/sampleGames';
+import {partsOf} from './support/parts';
+import {expect, expectLives, setSystemBars, test} from './support/test';
 
 const turnOf = locator =>
   locator.evaluate(element => {
@@ -38,54 +40,69 @@ const undersizedControls = phone =>
         .map(control => control.dataset.testid),
     );
 
-/** The parts of panels that overlap each other or leave their panel. */
-const collisions = phone =>
-  phone.page.getByTestId(/^panel-/).evaluateAll(panels =>
-    panels.flatMap(panel => {
-      const shared = (a, b) => [
-        Math.min(a.right, b.right) - Math.max(a.left, b.left),
-        Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top),
-      ];
-      const parts = [...panel.querySelectorAll('[data-testid]')]
-        .map(part => ({
-          id: part.dataset.testid,
-          box: part.getBoundingClientRect(),
-        }))
-        .filter(({id}) => !/^(plus|minus)-/.test(id));
-      return parts.flatMap(({id, box}, index) => {
-        const [across, down] = shared(box, panel.getBoundingClientRect());
-        return [
-          ...(across + down < box.width + box.height - 1
-            ? [`${id} is clipped`]
-            : []),
-          ...parts
-            .slice(index + 1)
-            .filter(other => Math.min(...shared(box, other.box)) > 1)
-            .map(other => `${id} meets ${other.id}`),
-        ];
-      });
-    }),
-  );
+for (const size of ['small', 'usual', 'tablet']) {
+  const {width, height} = WINDOWS[size];
 
-for (const [width, height] of SIZES) {
+  /** Plays each game from Home, and gives each fault with the tap that first showed it. */
+  const faultsIn = async (phone, games, play) => {
+    const faults = {};
+    await setSystemBars(phone, WINDOWS[size]);
+    for (const game of games) {
+      await phone.seed(await storedGames([game]));
+      await play(async (...controls) => {
+        for (const control of controls) {
+          await phone.tap(control);
+          await phone.find('life-0').waitFor();
+          for (const fault of legibilityFaults(
+            await partsOf(phone),
+            namesIn(game),
+          )) {
+            faults[fault] ??=
+              `${game.players.length}, ${game.layout}, after ${control}`;
+          }
+        }
+      });
+      await phone.relaunch();
+    }
+    return faults;
+  };
+
   test.describe(`at ${width}×${height}`, () => {
     test.use({viewport: {width, height}});
 
-    test('nothing overlaps on the fullest panels of any layout', async ({
+    for (const gameFor of [midGame, fullestGame]) {
+      test(`the panels of every layout are legible: ${gameFor.name}`, async ({
+        phone,
+      }) => {
+        const games = SEATINGS.map(seating => gameFor(...seating));
+        expect(
+          await faultsIn(phone, games, inspect =>
+            inspect('home-resume', 'minus-0'),
+          ),
+        ).toEqual({});
+      });
+    }
+
+    test('pads, sheets, keypads, the menu and the result are legible', async ({
       phone,
     }) => {
-      for (let players = 1; players <= 6; players++) {
-        for (const {id} of layoutsFor(players)) {
-          await phone.seed(await storedGames([crowdedGame(players, id)]));
-          await phone.tap('home-resume', 'minus-0');
-          await expect(phone.find('life-0')).toHaveText('9999+');
-          await expect(phone.page.getByTestId(/^taken-/)).toHaveCount(
-            2 * players ** 2,
-          );
-          expect(await collisions(phone)).toEqual([]);
-          await phone.page.reload();
+      const games = [midGame(4, 'sides'), midGame(6, 'sides')];
+      const faults = await faultsIn(phone, games, async inspect => {
+        await inspect('home-resume');
+        if (await phone.find('tile-1-2-0').count()) {
+          await inspect('tile-1-2-0', phone.page.getByTestId(/-close$/));
         }
-      }
+        await inspect('open-sheet-3', 'sheet-tab-player', 'sheet-tab-game');
+        await inspect(
+          'action-set',
+          'amount-back',
+          'action-drain',
+          'amount-back',
+        );
+        await inspect('damage-2-0-enter', 'amount-other', 'key-9', 'key-ok');
+        await inspect('table-undo', 'table-menu', 'menu-end', 'end-winner-3');
+      });
+      expect(faults).toEqual({});
     });
 
     test('the other screens have thumb-sized controls', async ({phone}) => {
@@ -105,46 +122,24 @@ for (const [width, height] of SIZES) {
         await phone.tap(phone.page.getByLabel(/back$/));
       }
     });
-
-    test('every layout has large halves and controls', async ({phone}) => {
-      await phone.startGame({players: 1});
-      expect(await undersizedControls(phone)).toEqual([]);
-      for (let players = 2; players <= 6; players++) {
-        for (const {id} of layoutsFor(players)) {
-          await phone.tap(
-            'table-menu',
-            'menu-home',
-            'home-new-game',
-            `setup-players-${players}`,
-          );
-          await phone.tap(
-            `setup-layout-${id}`,
-            'setup-start',
-            'confirm-discard',
-            'open-sheet-0',
-          );
-          await expect(phone.page.getByTestId(/^panel-/)).toHaveCount(players);
-          expect(await undersizedControls(phone)).toEqual([]);
-          await phone.tap('sheet-tab-player');
-          expect(await undersizedControls(phone)).toEqual([]);
-          await phone.tap('sheet-close');
-        }
-      }
-    });
   });
 }
 
-test('check 7: six panels face their seats, and so do their sheets', async ({
+test('check 7: six panels face their seats, and so do their pads and sheets', async ({
   phone,
 }) => {
   await phone.startGame({players: 6, layout: 'around'});
   expect(await undersizedControls(phone)).toEqual([]);
   for (const [seat, turn] of [0, 90, 90, 180, 270, 270].entries()) {
     expect(await turnOf(phone.find(`life-${seat}`))).toBe(turn);
-    await phone.tap(`open-sheet-${seat}`);
+    const tiles = phone.page.getByTestId(new RegExp(`^tile-${seat}-`));
+    await expect(tiles).toHaveCount(5);
+    await phone.tap(tiles);
+    expect(await turnOf(phone.find(`pad-${seat}`))).toBe(turn);
+    await phone.tap(`pad-${seat}-close`, `open-sheet-${seat}`);
     expect(await turnOf(phone.find('sheet'))).toBe(turn);
-    const needed = phone.page.getByTestId(/^(action-|damage-.*-enter)/);
-    await expect(needed).toHaveCount(10);
+    const needed = phone.page.getByTestId(/^(action-|poison-plus)/);
+    await expect(needed).toHaveCount(6);
     for (const control of await needed.all()) {
       await expect(control).toBeInViewport({ratio: 0.99});
     }
@@ -162,8 +157,49 @@ test('a name is typed upright', async ({phone}) => {
   await expect(phone.find('name-2')).toHaveText('李小龍 🐉');
 });
 
+test('a Hebrew or Arabic name turns no numbers round', async ({phone}) => {
+  await phone.startGame({names: ['דוד', 'ليلى']});
+  await phone.tap('tile-0-1-0', 'pad-0-more', 'hit-lifelink', 'amount-5');
+  await phone.tap('table-menu', 'menu-history');
+  const drawnLines = await phone
+    .text(/Life 40 → 35/)
+    .evaluate(({firstChild: text}) =>
+      [...text.data.matchAll(/.+/g)].map(line =>
+        [...line[0].matchAll(/\d+|→/g)]
+          .map(({0: word, index}) => {
+            const range = new Range();
+            range.setStart(text, line.index + index);
+            range.setEnd(text, line.index + index + word.length);
+            return {word, x: range.getBoundingClientRect().x};
+          })
+          .sort((a, b) => a.x - b.x)
+          .map(({word}) => word)
+          .join(' '),
+      ),
+    );
+  expect(drawnLines).toEqual(['0 → 5', '40 → 35', '40 → 45']);
+});
+
 test.describe('six players on the smallest phone', () => {
   test.use({viewport: {width: 320, height: 568}});
+
+  test('every attacker’s Hit, and the whole menu, need no scrolling', async ({
+    phone,
+  }) => {
+    await setSystemBars(phone, WINDOWS.small);
+    await phone.startGame({players: 6});
+    for (const [opener, ids, count] of [
+      ['open-sheet-0', /^damage-.*-enter$/, 5],
+      ['table-menu', /^(menu-|confirm-no)/, 10],
+    ]) {
+      await phone.tap(opener);
+      const controls = phone.page.getByTestId(ids);
+      await expect(controls).toHaveCount(count);
+      for (const control of await controls.all()) {
+        await expect(control).toBeInViewport({ratio: 0.99});
+      }
+    }
+  });
 
   test('a tap just inside any edge of a button acts and changes no life', async ({
     phone,

@@ -108,7 +108,7 @@ test('a player who is out has dimmed tiles elsewhere, and a sheet that says when
   });
   await activate('open-sheet-1');
   expect(screen.getByTestId('sheet-subtitle')).toHaveTextContent(
-    /Out at \d+:\d\d.*: damage from Player 3’s commander/,
+    /Out at \d+:\d\d.*: commander damage/,
   );
 });
 

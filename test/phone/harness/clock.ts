@@ -19,6 +19,11 @@ export class Clock {
     return this.lastId;
   }
 
+  /** How many timers and queued tasks have yet to run. */
+  get pending(): number {
+    return this.timers.size;
+  }
+
   private clear = (id: number) => this.timers.delete(id);
 
   readonly globals: object = {

@@ -27,9 +27,10 @@ const DRIFTS = [
   [21, -21],
 ];
 
+/** What a tap can change, without what comes and goes by itself. */
 const outcome = phone => ({
   screen: phone.screen,
-  shown: idsOf(phone, /^(?!sheet-more$)./).join(' '),
+  shown: idsOf(phone, /^(?!sheet-more$|delta-)./).join(' '),
   checked: phone
     .all(/./)
     .map(({props}) => props.accessibilityState?.checked)
