@@ -42,7 +42,7 @@ module.exports = {
     forbid(['index.js', 'src/native/**']),
     {...forbid(['App.tsx', 'src/**'], PHONE), excludedFiles: 'src/native/**'},
     forbid(
-      ['src/{components,seating,touch,wording}/**'],
+      ['src/{components,hooks,seating,touch,wording}/**'],
       PHONE,
       folders('screens'),
     ),

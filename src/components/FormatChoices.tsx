@@ -2,7 +2,7 @@ import {FORMAT_LIFE} from '../game/setup';
 import {FORMATS} from '../game/types';
 import type {Format} from '../game/types';
 import Choice from './Choice';
-import Grid from './Grid';
+import Grid from './frames/Grid';
 import {FORMAT_NAMES} from '../wording/terms';
 
 interface FormatChoicesProps {

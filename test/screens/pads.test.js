@@ -125,6 +125,18 @@ test('one’s own commander with lifelink takes no amount until its controller i
   expect(lives()).toEqual(['33', '40', '42', '44']);
 });
 
+test('for a drain, the keypad shows the result of the opponent with the least life', async () => {
+  await resumeAfter(add(life(1), -35), add(life(3), -10));
+  await activate(
+    'open-sheet-0',
+    'action-drain',
+    'amount-other',
+    'key-2',
+    'key-5',
+  );
+  expect(texts('key-result')).toEqual(['30 → 5']);
+});
+
 describe('at 35, 40, 12 and 0 life', () => {
   beforeEach(() =>
     resumeAfter(add(life(1), -5), add(life(3), -28), add(life(4), -40)),

@@ -57,6 +57,12 @@ test('a player’s own commander is tucked away until opened or above 0', async 
   expect(texts(/^(taken-0-0-0|damage-0-0-value)$/)).toEqual(['1', '1']);
 });
 
+test('the own commander’s row stays once Redo has shown it', async () => {
+  await resumeAfter(add(cell(1, 1), 1), {type: 'undo'});
+  await activate('open-sheet-0', 'table-redo', 'damage-0-0-minus');
+  expect(texts('damage-0-0-value')).toEqual(['0']);
+});
+
 test('a tile has its owner’s colour, and a bar that fills toward 21', async () => {
   await resumeAfter(add(cell(1, 2), 7));
   const tile = screen.getByTestId('tile-0-1-0');

@@ -82,6 +82,12 @@ describe('a commander', () => {
     ]);
   });
 
+  test('is never shortened to "Player"', () => {
+    expect(shown({name: 'Bo'}, {name: ''})[1]).toBe(
+      'Player 2’s commander: Player 2 / P2',
+    );
+  });
+
   test('is never shortened to a word that another starts with', () => {
     expect(shown({name: 'sam b'}, {name: 'Sam K'})).toEqual([
       'sam b’s commander: sam b / Samb',

@@ -1,7 +1,7 @@
 import {useShallow} from 'zustand/react/shallow';
 import {useScale} from '../../components/scale';
-import SheetBody, {SHEET_PADDING} from '../../components/SheetBody';
-import SheetHeader, {SHEET_HEADER} from '../../components/SheetHeader';
+import SheetBody, {SHEET_PADDING} from '../../components/frames/SheetBody';
+import SheetHeader, {SHEET_HEADER} from '../../components/frames/SheetHeader';
 import type {Size} from '../../geometry';
 import {useSession} from '../../state/hooks';
 import {TOUCH, common} from '../../theme';

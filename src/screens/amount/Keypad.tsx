@@ -6,6 +6,7 @@ import {useScale} from '../../components/scale';
 import {forecast, isLethal} from '../../game/forecast';
 import {lifeOf, readGauge} from '../../game/gauges';
 import type {Gauge} from '../../game/moves';
+import type {Tallies} from '../../game/types';
 import type {Size} from '../../geometry';
 import {useSession} from '../../state/hooks';
 import {TOUCH, colors, common, radius, space, type} from '../../theme';
@@ -24,23 +25,23 @@ interface KeypadProps {
 const MAX_DIGITS = 9;
 const DISPLAY = 60;
 
-/** The numbers whose result is shown, and what to call them. */
-const watched = (draft: Draft): {unit: string; gauges: Gauge[]} => {
+/** The number whose result is shown, and what to call it. */
+const watched = (tallies: Tallies, draft: Draft): [string, Gauge] => {
   if ('victimIds' in draft) {
-    return {unit: 'Life', gauges: draft.victimIds.map(lifeOf)};
+    const [lowest = draft.playerId] = [...draft.victimIds].sort(
+      (a, b) => tallies[a].life - tallies[b].life,
+    );
+    return ['Lowest life', lifeOf(lowest)];
   }
   if (draft.type !== 'commander') {
-    return {unit: draft.type === 'life' ? 'Life' : 'Count', gauges: [draft]};
+    return [draft.type === 'life' ? 'Life' : 'Count', draft];
   }
   if (draft.infect) {
-    return {
-      unit: 'Poison',
-      gauges: [{type: 'poison', playerId: draft.playerId}],
-    };
+    return ['Poison', {type: 'poison', playerId: draft.playerId}];
   }
   return draft.noLifeLoss
-    ? {unit: 'Damage', gauges: [draft]}
-    : {unit: 'Life', gauges: [lifeOf(draft.playerId)]};
+    ? ['Damage', draft]
+    : ['Life', lifeOf(draft.playerId)];
 };
 
 const Keypad = ({request, size, onAnswer}: KeypadProps) => {
@@ -52,15 +53,11 @@ const Keypad = ({request, size, onAnswer}: KeypadProps) => {
   const {digits, refused} = useStore(typed);
   const displayHeight = DISPLAY * useScale();
 
-  const move = answerTo(session.tallies, request, Number(digits));
-  const after = digits ? forecast(session, move) : session.tallies;
-  const {unit, gauges} = watched(currentDraft(session.tallies, request));
-  const result = gauges
-    .map(
-      gauge =>
-        `${readGauge(session.tallies, gauge)} → ${readGauge(after, gauge)}`,
-    )
-    .join(', ');
+  const {tallies} = session;
+  const move = answerTo(tallies, request, Number(digits));
+  const after = digits ? forecast(session, move) : tallies;
+  const [unit, gauge] = watched(tallies, currentDraft(tallies, request));
+  const result = `${readGauge(tallies, gauge)} → ${readGauge(after, gauge)}`;
   const lethal = !!digits && isLethal(session, move);
   const warning = refused ? `Up to ${MAX_DIGITS} digits` : lethal && 'Lethal';
   useAnnouncement(digits && `${digits}. ${warning || unit} ${result}`);

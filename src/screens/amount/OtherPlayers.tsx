@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
-import Grid from '../../components/Grid';
-import PlayerButton from '../../components/PlayerButton';
-import Section from '../../components/Section';
+import Grid from '../../components/frames/Grid';
+import PlayerButton from '../../components/players/PlayerButton';
+import Section from '../../components/frames/Section';
 import {isLethal} from '../../game/forecast';
 import {lifelinkGainer} from '../../game/hits';
 import type {Move} from '../../game/moves';

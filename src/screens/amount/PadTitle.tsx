@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import FittedText from '../../components/FittedText';
-import Pips from '../../components/Pips';
+import Pips from '../../components/players/Pips';
 import {findPlayer} from '../../game/players';
 import {usePlayers} from '../../state/hooks';
 import {common, space} from '../../theme';

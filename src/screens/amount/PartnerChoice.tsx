@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import PlayerButton from '../../components/PlayerButton';
+import PlayerButton from '../../components/players/PlayerButton';
 import {common, space} from '../../theme';
 import type {Attacker} from '../../wording/attackers';
 import type {AmountRequest} from './requests';

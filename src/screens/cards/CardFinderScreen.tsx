@@ -1,6 +1,6 @@
 import {useCallback, useState} from 'react';
 import {Keyboard} from 'react-native';
-import Screen from '../../components/Screen';
+import Screen from '../../components/frames/Screen';
 import SearchField from '../../components/SearchField';
 import WaitingNotice from './WaitingNotice';
 import type {RouteProps} from '../../navigation/routes';

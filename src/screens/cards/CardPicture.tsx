@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import Icon from '../../components/Icon';
-import {usePicture} from '../../components/usePicture';
+import {usePicture} from '../../hooks/usePicture';
 import {useStores} from '../../state/hooks';
 import {colors, common} from '../../theme';
 

@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
-import Section from '../../components/Section';
-import List from '../../components/List';
+import Section from '../../components/frames/Section';
+import List from '../../components/frames/List';
 import {failureOf} from '../../services/cards/cardError';
 import {useRecentCards} from '../../state/cards';
 import type {CardRef} from '../../state/cards';

@@ -1,5 +1,5 @@
 import {StyleSheet, Text, View} from 'react-native';
-import Section from '../../components/Section';
+import Section from '../../components/frames/Section';
 import {colors, common, radius, space, type} from '../../theme';
 import type {Card} from '../../types/card';
 

@@ -1,5 +1,5 @@
-import EmptyState from '../../components/EmptyState';
-import TryAgain from '../../components/TryAgain';
+import EmptyState from '../../components/status/EmptyState';
+import TryAgain from '../../components/status/TryAgain';
 import {NEEDS_CONNECTION} from '../../wording/terms';
 import {failureOf} from '../../services/cards/cardError';
 

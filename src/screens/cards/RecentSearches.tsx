@@ -1,7 +1,7 @@
 import {View} from 'react-native';
-import EmptyState from '../../components/EmptyState';
-import Section from '../../components/Section';
-import Page from '../../components/Page';
+import EmptyState from '../../components/status/EmptyState';
+import Section from '../../components/frames/Section';
+import Page from '../../components/frames/Page';
 import {useCardLibrary, useRecent} from '../../state/cards';
 import TextRow from './TextRow';
 

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
-import List from '../../components/List';
-import Loading from '../../components/Loading';
-import Notice from '../../components/Notice';
+import List from '../../components/frames/List';
+import Loading from '../../components/status/Loading';
+import Notice from '../../components/status/Notice';
 import {CardError} from '../../services/cards/cardError';
 import {useResults} from '../../state/cards';
 import type {CardRef} from '../../state/cards';

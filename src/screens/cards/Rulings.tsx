@@ -1,5 +1,5 @@
 import {Text, View} from 'react-native';
-import Awaiting from '../../components/Awaiting';
+import Awaiting from '../../components/status/Awaiting';
 import {useRulings} from '../../state/cards';
 import {common, type} from '../../theme';
 import RulesText from './RulesText';

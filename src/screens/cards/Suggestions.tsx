@@ -1,6 +1,6 @@
 import {View} from 'react-native';
-import Loading from '../../components/Loading';
-import Page from '../../components/Page';
+import Loading from '../../components/status/Loading';
+import Page from '../../components/frames/Page';
 import {failureOf} from '../../services/cards/cardError';
 import {useCardLibrary, useSuggestions} from '../../state/cards';
 import type {CardRef} from '../../state/cards';

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
-import Notice from '../../components/Notice';
+import Notice from '../../components/status/Notice';
 import {useCardLibrary} from '../../state/cards';
 import {space} from '../../theme';
 

@@ -2,7 +2,7 @@ import {StyleSheet, Text, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import type {CSSAnimationProperties} from 'react-native-reanimated';
 import Icon from '../../components/Icon';
-import {useMotion} from '../../components/motion';
+import {useMotion} from '../../hooks/useMotion';
 import {sumOf} from '../../game/dice';
 import type {Roll} from '../../game/moves';
 import {colors, common, radius, space, type} from '../../theme';

@@ -5,7 +5,7 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import {ScaleContext} from '../../components/scale';
-import Scrim from '../../components/Scrim';
+import Scrim from '../../components/frames/Scrim';
 import {findCorrectable} from '../../game/corrections';
 import {useBackAction} from '../../navigation/useBackAction';
 import {sheetScale} from '../../seating/sheetPlaces';

@@ -1,8 +1,8 @@
 import Button from '../../components/Button';
-import Dialog from '../../components/Dialog';
-import Grid from '../../components/Grid';
-import PlayerButton from '../../components/PlayerButton';
-import Section from '../../components/Section';
+import Dialog from '../../components/frames/Dialog';
+import Grid from '../../components/frames/Grid';
+import PlayerButton from '../../components/players/PlayerButton';
+import Section from '../../components/frames/Section';
 import {forPlayer} from '../../game/corrections';
 import type {Correctable} from '../../game/corrections';
 import {commanderKey} from '../../game/gauges';

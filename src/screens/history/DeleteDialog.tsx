@@ -1,6 +1,6 @@
 import Button from '../../components/Button';
-import Dialog from '../../components/Dialog';
-import Notice from '../../components/Notice';
+import Dialog from '../../components/frames/Dialog';
+import Notice from '../../components/status/Notice';
 import type {ListedGame} from '../../services/games/archive';
 import {useDeleteGame} from '../../state/pastGames';
 import {outcomeText} from '../../wording/terms';

@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import Icon from '../../components/Icon';
-import PlayerBadge from '../../components/PlayerBadge';
+import PlayerBadge from '../../components/players/PlayerBadge';
 import Tappable from '../../components/Tappable';
 import type {TimelineRow} from '../../game/timeline';
 import type {Player} from '../../game/types';

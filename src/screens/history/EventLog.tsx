@@ -1,9 +1,9 @@
 import {useMemo, useState} from 'react';
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import EmptyState from '../../components/EmptyState';
-import List from '../../components/List';
-import PlayerChoices from '../../components/PlayerChoices';
+import EmptyState from '../../components/status/EmptyState';
+import List from '../../components/frames/List';
+import PlayerChoices from '../../components/players/PlayerChoices';
 import {timeline} from '../../game/timeline';
 import type {Session} from '../../game/types';
 import {space} from '../../theme';

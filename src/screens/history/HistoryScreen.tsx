@@ -1,5 +1,5 @@
 import {useCallback, useState} from 'react';
-import Screen from '../../components/Screen';
+import Screen from '../../components/frames/Screen';
 import Tabs from '../../components/Tabs';
 import type {RouteProps} from '../../navigation/routes';
 import {useBackAction} from '../../navigation/useBackAction';

@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
-import Notice from '../../components/Notice';
-import Standings from '../../components/Standings';
+import Notice from '../../components/status/Notice';
+import Standings from '../../components/players/Standings';
 import {openSession} from '../../game/replay';
 import type {Game} from '../../game/types';
 import type {Gaps} from '../../services/games/readLog';

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import Awaiting from '../../components/Awaiting';
+import Awaiting from '../../components/status/Awaiting';
 import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
-import Screen from '../../components/Screen';
+import EmptyState from '../../components/status/EmptyState';
+import Screen from '../../components/frames/Screen';
 import type {RouteProps} from '../../navigation/routes';
 import {useBackAction} from '../../navigation/useBackAction';
 import {usePastGame} from '../../state/pastGames';

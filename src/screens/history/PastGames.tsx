@@ -1,6 +1,6 @@
-import Awaiting from '../../components/Awaiting';
-import EmptyState from '../../components/EmptyState';
-import List from '../../components/List';
+import Awaiting from '../../components/status/Awaiting';
+import EmptyState from '../../components/status/EmptyState';
+import List from '../../components/frames/List';
 import type {ListedGame} from '../../services/games/archive';
 import {usePastGames} from '../../state/pastGames';
 import PastGameRow from './PastGameRow';

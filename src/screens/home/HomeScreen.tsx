@@ -1,8 +1,8 @@
 import {Text, View} from 'react-native';
 import IconButton from '../../components/IconButton';
-import Page from '../../components/Page';
+import Page from '../../components/frames/Page';
 import Row from '../../components/Row';
-import Screen from '../../components/Screen';
+import Screen from '../../components/frames/Screen';
 import type {RouteProps} from '../../navigation/routes';
 import {common, type} from '../../theme';
 import PlayOptions from './PlayOptions';

@@ -1,6 +1,6 @@
 import {StyleSheet, Text, View} from 'react-native';
 import Icon from '../../components/Icon';
-import Standings from '../../components/Standings';
+import Standings from '../../components/players/Standings';
 import Tappable from '../../components/Tappable';
 import {FORMAT_NAMES} from '../../wording/terms';
 import type {Session} from '../../game/types';

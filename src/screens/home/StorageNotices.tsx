@@ -1,5 +1,5 @@
 import {useStore} from 'zustand';
-import Notice from '../../components/Notice';
+import Notice from '../../components/status/Notice';
 import {useStores} from '../../state/hooks';
 import {PROBLEM_DETAILS, gapsText} from '../../wording/storage';
 

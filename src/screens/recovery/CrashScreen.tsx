@@ -1,7 +1,7 @@
 import type {FallbackProps} from 'react-error-boundary';
 import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
-import Screen from '../../components/Screen';
+import EmptyState from '../../components/status/EmptyState';
+import Screen from '../../components/frames/Screen';
 
 const CrashScreen = ({resetErrorBoundary}: FallbackProps) => (
   <Screen bare>

@@ -1,7 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
-import Screen from '../../components/Screen';
+import EmptyState from '../../components/status/EmptyState';
+import Screen from '../../components/frames/Screen';
 import {useStores} from '../../state/hooks';
 
 const UnreadableScreen = () => {

@@ -1,6 +1,6 @@
-import List from '../../components/List';
+import List from '../../components/frames/List';
 import Row from '../../components/Row';
-import Screen from '../../components/Screen';
+import Screen from '../../components/frames/Screen';
 import type {RouteProps} from '../../navigation/routes';
 import {headingOf} from '../../services/rulebook/parts';
 import {useRulebook} from '../../state/rulebook';

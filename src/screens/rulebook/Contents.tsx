@@ -1,6 +1,6 @@
 import {Text, View} from 'react-native';
-import Notice from '../../components/Notice';
-import Page from '../../components/Page';
+import Notice from '../../components/status/Notice';
+import Page from '../../components/frames/Page';
 import Row from '../../components/Row';
 import {
   CREDITS,

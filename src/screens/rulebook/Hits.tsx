@@ -1,6 +1,6 @@
 import {memo} from 'react';
-import EmptyState from '../../components/EmptyState';
-import List from '../../components/List';
+import EmptyState from '../../components/status/EmptyState';
+import List from '../../components/frames/List';
 import type {Place} from '../../services/rulebook/parts';
 import {readQuery} from '../../services/rulebook/query';
 import HitRow from './HitRow';

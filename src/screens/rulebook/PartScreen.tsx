@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import Screen from '../../components/Screen';
+import Screen from '../../components/frames/Screen';
 import type {RouteProps} from '../../navigation/routes';
 import {lettersOf, passagesUnder} from '../../services/rulebook/topics';
 import {useRulebook} from '../../state/rulebook';

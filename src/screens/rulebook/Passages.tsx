@@ -2,7 +2,7 @@ import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {FlatList, LayoutChangeEvent} from 'react-native';
 import Button from '../../components/Button';
-import List from '../../components/List';
+import List from '../../components/frames/List';
 import type {Passage} from '../../services/rulebook/parts';
 import {space} from '../../theme';
 import PassageText from './PassageText';

@@ -1,6 +1,6 @@
 import {useDeferredValue, useState} from 'react';
-import Awaiting from '../../components/Awaiting';
-import Screen from '../../components/Screen';
+import Awaiting from '../../components/status/Awaiting';
+import Screen from '../../components/frames/Screen';
 import SearchField from '../../components/SearchField';
 import type {RouteProps} from '../../navigation/routes';
 import {useRulebook} from '../../state/rulebook';

@@ -1,12 +1,12 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useState, useSyncExternalStore} from 'react';
 import {AppState} from 'react-native';
-import Awaiting from '../../components/Awaiting';
+import Awaiting from '../../components/status/Awaiting';
 import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
-import Footer from '../../components/Footer';
-import Screen from '../../components/Screen';
-import TryAgain from '../../components/TryAgain';
+import EmptyState from '../../components/status/EmptyState';
+import Footer from '../../components/frames/Footer';
+import Screen from '../../components/frames/Screen';
+import TryAgain from '../../components/status/TryAgain';
 import WaitingNotice from '../cards/WaitingNotice';
 import type {RouteProps} from '../../navigation/routes';
 import type {Card} from '../../types/card';

@@ -1,7 +1,7 @@
 import {Text} from 'react-native';
-import Page from '../../components/Page';
-import Screen from '../../components/Screen';
-import Section from '../../components/Section';
+import Page from '../../components/frames/Page';
+import Screen from '../../components/frames/Screen';
+import Section from '../../components/frames/Section';
 import {type} from '../../theme';
 import {PRIVACY} from '../../wording/privacy';
 

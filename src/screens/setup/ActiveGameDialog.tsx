@@ -1,5 +1,5 @@
 import Button from '../../components/Button';
-import Dialog from '../../components/Dialog';
+import Dialog from '../../components/frames/Dialog';
 import {outcomeIfLeft} from '../../game/leaving';
 import type {Session} from '../../game/types';
 import {outcomeText} from '../../wording/terms';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {Keyboard, StyleSheet} from 'react-native';
 import Button from '../../components/Button';
-import Section from '../../components/Section';
+import Section from '../../components/frames/Section';
 import {cleanName} from '../../game/names';
 import type {Entrant} from '../../services/group/draft';
 import {space} from '../../theme';

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import Choice from '../../components/Choice';
-import Grid from '../../components/Grid';
-import Section from '../../components/Section';
+import Grid from '../../components/frames/Grid';
+import Section from '../../components/frames/Section';
 import {findLayout, layoutsFor} from '../../seating/layouts';
 import {
   draftOf,

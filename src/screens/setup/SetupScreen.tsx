@@ -3,11 +3,11 @@ import {Keyboard} from 'react-native';
 import type {ScrollView} from 'react-native';
 import Button from '../../components/Button';
 import Field from '../../components/Field';
-import Footer from '../../components/Footer';
+import Footer from '../../components/frames/Footer';
 import FormatChoices from '../../components/FormatChoices';
-import Section from '../../components/Section';
-import Page from '../../components/Page';
-import Screen from '../../components/Screen';
+import Section from '../../components/frames/Section';
+import Page from '../../components/frames/Page';
+import Screen from '../../components/frames/Screen';
 import {
   FORMAT_LIFE,
   MAX_STARTING_LIFE,

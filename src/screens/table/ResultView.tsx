@@ -1,9 +1,9 @@
 import {StyleSheet, Text, View} from 'react-native';
 import Button from '../../components/Button';
-import Dialog from '../../components/Dialog';
-import Grid from '../../components/Grid';
+import Dialog from '../../components/frames/Dialog';
+import Grid from '../../components/frames/Grid';
 import Icon from '../../components/Icon';
-import Standings from '../../components/Standings';
+import Standings from '../../components/players/Standings';
 import type {RouteProps} from '../../navigation/routes';
 import {useSession, useStores} from '../../state/hooks';
 import {colors, common, type} from '../../theme';

@@ -1,6 +1,6 @@
 import Button from '../../../components/Button';
-import Dialog from '../../../components/Dialog';
-import Grid from '../../../components/Grid';
+import Dialog from '../../../components/frames/Dialog';
+import Grid from '../../../components/frames/Grid';
 import type {Outcome} from '../../../game/types';
 import {usePlayers, useStores} from '../../../state/hooks';
 import {isolate} from '../../../wording/names';

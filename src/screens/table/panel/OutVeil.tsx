@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import Animated from 'react-native-reanimated';
 import type {CSSAnimationProperties} from 'react-native-reanimated';
-import {useMotion} from '../../../components/motion';
+import {useMotion} from '../../../hooks/useMotion';
 import {colors, common, radius} from '../../../theme';
 
 const FALL: CSSAnimationProperties = {

@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {usePicture} from '../../../components/usePicture';
+import {usePicture} from '../../../hooks/usePicture';
 import {commanderKey} from '../../../game/gauges';
 import type {Player} from '../../../game/types';
 import {seenSize} from '../../../seating/places';

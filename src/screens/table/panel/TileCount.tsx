@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import Pips from '../../../components/Pips';
+import Pips from '../../../components/players/Pips';
 import {LETHAL_COMMANDER_DAMAGE, isNearLethal} from '../../../game/elimination';
 import type {Size} from '../../../geometry';
 import {colors} from '../../../theme';

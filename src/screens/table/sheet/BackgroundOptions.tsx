@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, Text, View} from 'react-native';
 import Button from '../../../components/Button';
-import Grid from '../../../components/Grid';
-import Section from '../../../components/Section';
+import Grid from '../../../components/frames/Grid';
+import Section from '../../../components/frames/Section';
 import Icon from '../../../components/Icon';
 import Tappable from '../../../components/Tappable';
 import {artCredit} from '../../../wording/terms';

@@ -27,7 +27,10 @@ const DamageGrid = ({player}: DamageGridProps) => {
     ),
   );
   // Once shown it stays, so that stepping it down to 0 takes nothing from under the finger.
-  const [opened, setOpened] = useState(ownHasHit);
+  const [opened, setOpened] = useState(false);
+  if (ownHasHit && !opened) {
+    setOpened(true);
+  }
 
   const row = (attacker: Attacker) => (
     <DamageRow
@@ -52,7 +55,7 @@ const DamageGrid = ({player}: DamageGridProps) => {
         .filter(others => others !== own)
         .flat()
         .map(row)}
-      {opened || ownHasHit ? (
+      {opened ? (
         <>
           {ownLabel}
           {own.map(row)}

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import Label from '../../../components/Label';
-import Pips from '../../../components/Pips';
+import Pips from '../../../components/players/Pips';
 import {useScale} from '../../../components/scale';
 import Tappable from '../../../components/Tappable';
 import {keywordsOf} from '../../../game/commanders';

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Button from '../../../components/Button';
 import NameField from '../../../components/NameField';
-import Section from '../../../components/Section';
+import Section from '../../../components/frames/Section';
 import {commandersOf} from '../../../game/commanders';
 import {MAX_COMMANDER_NAME_LENGTH, defaultName} from '../../../game/names';
 import {nextUnnamedCommander, withCommanderName} from '../../../game/players';

@@ -1,8 +1,8 @@
 import {useEffect, useState} from 'react';
 import {Keyboard, StyleSheet, Text} from 'react-native';
 import Label from '../../../components/Label';
-import SheetBody from '../../../components/SheetBody';
-import SheetHeader from '../../../components/SheetHeader';
+import SheetBody from '../../../components/frames/SheetBody';
+import SheetHeader from '../../../components/frames/SheetHeader';
 import Tabs from '../../../components/Tabs';
 import {exitOf} from '../../../game/standings';
 import {usePlayers, useSession} from '../../../state/hooks';

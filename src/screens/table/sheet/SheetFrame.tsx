@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated from 'react-native-reanimated';
 import type {CSSAnimationProperties} from 'react-native-reanimated';
-import {useMotion} from '../../../components/motion';
+import {useMotion} from '../../../hooks/useMotion';
 import type {Size} from '../../../geometry';
 import {placeStyle, seenSize} from '../../../seating/places';
 import type {Place} from '../../../seating/places';

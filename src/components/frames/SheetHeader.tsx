@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {common, space, type} from '../theme';
-import IconButton from './IconButton';
-import Label from './Label';
-import {useScale} from './scale';
+import {common, space, type} from '../../theme';
+import IconButton from '../IconButton';
+import Label from '../Label';
+import {useScale} from '../scale';
 
 interface SheetHeaderProps {
   title: ReactNode;

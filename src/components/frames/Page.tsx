@@ -1,8 +1,8 @@
 import type {ReactNode, Ref} from 'react';
 import {StyleSheet} from 'react-native';
 import type {ScrollView} from 'react-native';
-import {space} from '../theme';
-import ScrollArea from '../touch/ScrollArea';
+import {space} from '../../theme';
+import ScrollArea from '../../touch/ScrollArea';
 
 interface PageProps {
   ref?: Ref<ScrollView>;

@@ -1,10 +1,10 @@
 import {memo} from 'react';
 import {View} from 'react-native';
-import type {Player} from '../game/types';
-import {common} from '../theme';
-import {playerLabels} from '../wording/names';
-import {fitWording} from '../wording/textFit';
-import FittedText from './FittedText';
+import type {Player} from '../../game/types';
+import {common} from '../../theme';
+import {playerLabels} from '../../wording/names';
+import {fitWording} from '../../wording/textFit';
+import FittedText from '../FittedText';
 
 interface PlayerBadgeProps {
   player: Player;

@@ -1,11 +1,11 @@
 import {StyleSheet} from 'react-native';
-import {colors, common, radius, space, type} from '../theme';
-import Icon from './Icon';
-import type {IconName} from './Icon';
-import Label from './Label';
+import {colors, common, radius, space, type} from '../../theme';
+import Icon from '../Icon';
+import type {IconName} from '../Icon';
+import Label from '../Label';
 import Pips from './Pips';
-import Tappable from './Tappable';
-import type {TappableProps} from './Tappable';
+import Tappable from '../Tappable';
+import type {TappableProps} from '../Tappable';
 
 interface PlayerButtonProps extends TappableProps {
   label: string;

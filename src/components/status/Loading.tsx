@@ -1,5 +1,5 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import {colors, space} from '../theme';
+import {colors, space} from '../../theme';
 
 const Loading = () => (
   <ActivityIndicator

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
-import {colors, common, space, type} from '../theme';
-import Icon from './Icon';
-import type {IconName} from './Icon';
+import {colors, common, space, type} from '../../theme';
+import Icon from '../Icon';
+import type {IconName} from '../Icon';
 
 interface EmptyStateProps {
   icon: IconName;

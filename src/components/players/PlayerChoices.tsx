@@ -1,5 +1,5 @@
-import type {Player} from '../game/types';
-import Choice from './Choice';
+import type {Player} from '../../game/types';
+import Choice from '../Choice';
 
 interface PlayerChoicesProps {
   players: readonly Player[];

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import type {ViewProps} from 'react-native';
 import {useStore} from 'zustand';
-import {useStores} from '../state/hooks';
+import {useStores} from '../../state/hooks';
 import Notice from './Notice';
 
 const UnsavedNotice = (props: ViewProps) =>

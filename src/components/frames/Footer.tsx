@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {colors, space} from '../theme';
+import {colors, space} from '../../theme';
 
 interface FooterProps {
   children: ReactNode;

@@ -1,6 +1,6 @@
-import Button from './Button';
+import Button from '../Button';
 import EmptyState from './EmptyState';
-import type {IconName} from './Icon';
+import type {IconName} from '../Icon';
 
 interface TryAgainProps {
   icon?: IconName;

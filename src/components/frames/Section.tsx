@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {StyleProp, ViewStyle} from 'react-native';
-import {colors, common} from '../theme';
-import Label from './Label';
+import {colors, common} from '../../theme';
+import Label from '../Label';
 
 interface SectionProps {
   label: string;

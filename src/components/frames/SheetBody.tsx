@@ -1,10 +1,10 @@
 import {useRef, useState} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useStores} from '../state/hooks';
-import {colors, common, space} from '../theme';
-import ScrollArea from '../touch/ScrollArea';
-import Icon from './Icon';
+import {useStores} from '../../state/hooks';
+import {colors, common, space} from '../../theme';
+import ScrollArea from '../../touch/ScrollArea';
+import Icon from '../Icon';
 
 interface SheetBodyProps {
   children: ReactNode;

@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {space} from '../theme';
-import Layer from '../touch/Layer';
-import UnsavedNotice from './UnsavedNotice';
-import {useAndroidKeyboard} from './useAndroidKeyboard';
+import {space} from '../../theme';
+import Layer from '../../touch/Layer';
+import UnsavedNotice from '../status/UnsavedNotice';
+import {useAndroidKeyboard} from '../../hooks/useAndroidKeyboard';
 
 interface ScreenProps {
   /** For a screen with no navigation bar above it. */

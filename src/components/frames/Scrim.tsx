@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import {colors} from '../theme';
-import FingerArea from '../touch/FingerArea';
+import {colors} from '../../theme';
+import FingerArea from '../../touch/FingerArea';
 
 interface ScrimProps {
   onPress?: () => void;

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {colors, radius} from '../theme';
+import {colors, radius} from '../../theme';
 
 interface PipsProps {
   count: number;

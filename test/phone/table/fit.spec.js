@@ -1,7 +1,7 @@
-import {layoutsFor} from '../../src/seating/layouts';
-import {crowdedGame, playAll, sampleSetup} from '../support/sampleGames';
-import {WINDOWS} from './harness/windows';
-import {expectLives, inEveryWindow, seed, test} from './support';
+import {layoutsFor} from '../../../src/seating/layouts';
+import {crowdedGame, playAll, sampleSetup} from '../../support/sampleGames';
+import {WINDOWS} from '../harness/windows';
+import {expectLives, inEveryWindow, seed, test} from '../support';
 
 /** Partners that share a tile are told apart in a step of its own. */
 const SECOND_PARTNER = /-commander-1$/;
@@ -24,18 +24,19 @@ const visitSeat = async (phone, walk, seat) => {
 inEveryWindow(() => {
   for (let players = 1; players <= 6; players++) {
     for (const {id: layout} of layoutsFor(players)) {
-      test(`the Table for ${players}, ${layout}, fits with each sheet and pad`, async ({
-        phone,
-        walk,
-      }) => {
-        await seed(phone, playAll(sampleSetup(players, {layout}), []).game);
-        await walk('home-resume', 'minus-0');
-        await seed(phone, crowdedGame(players, layout));
-        await walk('home-resume');
-        for (let seat = 0; seat < players; seat++) {
-          await visitSeat(phone, walk, seat);
-        }
-      });
+      test(
+        `the Table for ${players}, ${layout}, fits with each sheet and pad`,
+        {tag: '@android'},
+        async ({phone, walk}) => {
+          await seed(phone, playAll(sampleSetup(players, {layout}), []).game);
+          await walk('home-resume', 'minus-0');
+          await seed(phone, crowdedGame(players, layout));
+          await walk('home-resume');
+          for (let seat = 0; seat < players; seat++) {
+            await visitSeat(phone, walk, seat);
+          }
+        },
+      );
     }
   }
 });

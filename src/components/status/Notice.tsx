@@ -1,7 +1,7 @@
 import {StyleSheet, Text, View} from 'react-native';
-import {colors, common, radius, space, type} from '../theme';
-import {useAnnouncement} from '../touch/screenReader';
-import Icon from './Icon';
+import {colors, common, radius, space, type} from '../../theme';
+import {useAnnouncement} from '../../touch/screenReader';
+import Icon from '../Icon';
 
 interface NoticeProps {
   title: string;

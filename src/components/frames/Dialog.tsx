@@ -1,12 +1,12 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {colors, common, radius, space, type} from '../theme';
-import {useTouchScope} from '../touch/context';
-import ScrollArea from '../touch/ScrollArea';
-import Button from './Button';
+import {colors, common, radius, space, type} from '../../theme';
+import {useTouchScope} from '../../touch/context';
+import ScrollArea from '../../touch/ScrollArea';
+import Button from '../Button';
 import Scrim from './Scrim';
-import UnsavedNotice from './UnsavedNotice';
+import UnsavedNotice from '../status/UnsavedNotice';
 
 interface DialogProps {
   title?: string;

@@ -1,8 +1,8 @@
 import {StyleSheet, Text, View} from 'react-native';
-import {standings} from '../game/standings';
-import type {Session} from '../game/types';
-import {colors, common, space, type} from '../theme';
-import {exitCause} from '../wording/terms';
+import {standings} from '../../game/standings';
+import type {Session} from '../../game/types';
+import {colors, common, space, type} from '../../theme';
+import {exitCause} from '../../wording/terms';
 import PlayerBadge from './PlayerBadge';
 
 interface StandingsProps {
