@@ -72,7 +72,7 @@ const runThrough = (
 
 /** The entries before the `recent` last are worked out only when something looks back that far. */
 export const openSession = (game: Game, recent = 128): Session => {
-  const events = Array<GameEvent>().concat(...game.log);
+  const events = game.log.flat();
   const verdicts = verdictsIn(events);
   const older = events.slice(0, -recent);
   const tallies = runThrough(game, older, verdicts);
