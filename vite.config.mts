@@ -48,6 +48,7 @@ const worklets: Plugin = {
       transformSync(code, {
         filename,
         configFile: false,
+        parserOpts: {plugins: ['typescript', 'jsx']},
         plugins: ['react-native-worklets/plugin'],
       })?.code,
   },

@@ -1,8 +1,9 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, Platform} from 'react-native';
 import type {ViewProps} from 'react-native';
 
-const ACTIONS = [{name: 'activate'}];
+/** VoiceOver would read this out as an action of its own. */
+const ACTIONS = Platform.OS === 'ios' ? undefined : [{name: 'activate'}];
 
 /** Makes a view a button. TalkBack's double tap sends an action, and VoiceOver's an event of its own. */
 export const asButton = (
@@ -12,7 +13,8 @@ export const asButton = (
   accessible: true,
   role: 'button',
   'aria-label': label,
-  'aria-disabled': onActivate ? undefined : true,
+  // Android keeps the last state that it was given, so false has to be said.
+  'aria-disabled': !onActivate,
   accessibilityActions: ACTIONS,
   onAccessibilityAction: onActivate,
   onAccessibilityTap: onActivate,

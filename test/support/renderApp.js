@@ -34,12 +34,8 @@ export const activate = async (...targets) => {
   for (const target of targets) {
     const control =
       typeof target === 'string' ? screen.getAllByTestId(target)[0] : target;
-    if (
-      control.props.accessibilityActions?.some(({name}) => name === 'activate')
-    ) {
-      fireEvent(control, 'accessibilityAction', {
-        nativeEvent: {actionName: 'activate'},
-      });
+    if (control.props.onAccessibilityTap) {
+      fireEvent(control, 'accessibilityTap');
     } else {
       fireEvent.press(control);
     }

@@ -38,7 +38,7 @@ const SheetBody = ({children}: SheetBodyProps) => {
         {children}
       </ScrollArea>
       {hasMore && (
-        <View testID="sheet-more" style={[common.overlay, styles.more]}>
+        <View testID="sheet-more" style={styles.more}>
           <Gradient colors={FADE} />
           <Icon name="chevron-down" size={20} color={colors.accent} />
         </View>
@@ -50,7 +50,11 @@ const SheetBody = ({children}: SheetBodyProps) => {
 const styles = StyleSheet.create({
   body: {paddingHorizontal: SHEET_PADDING, paddingBottom: SHEET_PADDING},
   more: {
-    top: 'auto',
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    pointerEvents: 'none',
     height: 32,
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -1,4 +1,6 @@
 import {shareArea} from '../../support/legibility';
+import {boxInWindow} from '../harness/layout/geometry';
+import {isDetector} from '../harness/views';
 import {WINDOWS} from '../harness/windows';
 import {
   SEATINGS,
@@ -181,3 +183,29 @@ test.describe('where two sheets do not fit', () => {
     expect(idsOf(phone, /^(waiting-|sheet$)/)).toEqual([]);
   });
 });
+
+test('changing tabs in one sheet leaves another player’s typing alone', async ({
+  phone,
+}) => {
+  await sitDown(phone);
+  await phone.tap('open-sheet-0', 'open-sheet-1');
+  const [first, second] = phone.system.fabric.shown.filter(
+    ({props}) => props.testID === 'sheet-tab-player',
+  );
+  const [ownTab, otherTab] = [second, first].map(tab =>
+    middle(boxInWindow(tab)),
+  );
+  await phone.tap(ownTab, 'player-name', otherTab);
+  expect(idsOf(phone, /^player-name$/)).toHaveLength(2);
+  expect(phone.system.keyboard.focused).toBeDefined();
+});
+
+test(
+  'a sheet scrolls through gesture-handler, which spares other players’ fingers',
+  {tag: '@android'},
+  async ({phone}) => {
+    await sitDown(phone);
+    await phone.tap('open-sheet-0');
+    expect(isDetector(phone.find('sheet-body').parent)).toBe(true);
+  },
+);

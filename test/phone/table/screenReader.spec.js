@@ -153,3 +153,13 @@ test(
     expect(overlays(phone)).toEqual([]);
   },
 );
+
+test('a button that was disabled says so when it no longer is', async ({
+  phone,
+}) => {
+  await sitDown(phone);
+  const state = () => phone.find('table-undo').props.accessibilityState;
+  expect(state().disabled).toBe(true);
+  await phone.activate('minus-0');
+  expect(state().disabled).toBe(false);
+});

@@ -50,7 +50,7 @@ export const planFace = (
   const mark = (isTight ? 9 : 13) * scale;
   const middle = panel.height / 2;
   const markBox = (from: number) => ({
-    left,
+    left: left - 3,
     top: middle + from * mark,
     width: mark,
     height: 2 * mark,

@@ -70,8 +70,10 @@ const PlayerSheet = ({
           selected={tab}
           onSelect={next => {
             setTab(next);
-            Keyboard.dismiss();
-            editSheet(seat, {typing: false});
+            if (typing) {
+              Keyboard.dismiss();
+              editSheet(seat, {typing: false});
+            }
           }}
         />
       </SheetHeader>
