@@ -16,7 +16,7 @@ export const cellOf = (
   commanderIndex,
 });
 
-export const gaugeKey = (gauge: Gauge): string =>
+const gaugeKey = (gauge: Gauge): string =>
   gauge.type === 'commander' ? commanderKey(gauge) : gauge.type;
 
 export const isSameGauge = (one: Gauge, other: Gauge): boolean =>

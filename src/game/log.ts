@@ -10,7 +10,7 @@ export function* newestFirst(log: Log): Generator<GameEvent, undefined> {
   }
 }
 
-export const newestEvent = (log: Log): GameEvent | undefined =>
+const newestEvent = (log: Log): GameEvent | undefined =>
   newestFirst(log).next().value;
 
 export const nextEventId = (log: Log): string =>

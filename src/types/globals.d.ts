@@ -1,3 +1,6 @@
-/** React Native provides these, but its types leave them out. */
+// React Native and Hermes provide these, but their types leave them out.
 declare function queueMicrotask(task: () => void): void;
 declare const performance: {now(): number};
+declare class TextEncoder {
+  encode(text: string): Uint8Array;
+}

@@ -21,10 +21,6 @@ export interface Cache {
   update<T>(key: string, schema: Schema<T>, change: (value?: T) => T): void;
 }
 
-/** An upper bound: no UTF-16 unit takes more than three bytes. */
-const sizeOf = (text: string): number =>
-  text.length + 2 * (text.match(/[^ -~]/g)?.length ?? 0);
-
 /** The oldest entries make way for new ones, except those whose keys are `lasting`. */
 export const createCache = (
   storage: KeyValueStorage,
@@ -48,7 +44,7 @@ export const createCache = (
     const index = (await read(INDEX, IndexSchema)) ?? [];
     const stored = await storage.getAllKeys();
     const text = encodeRecord(value);
-    let total = sizeOf(text);
+    let total = new TextEncoder().encode(text).length;
     if (total > MAX_ENTRY_SIZE) {
       return;
     }

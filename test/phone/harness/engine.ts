@@ -38,6 +38,7 @@ export class Engine {
 
   constructor(private launchedAt: number) {
     Object.assign(this.global, this.clock.globals, {
+      TextEncoder,
       RN$Bridgeless: true,
       RN$registerCallableModule: () => {},
       // React Native keeps the engine's promises, so Node hears of unhandled rejections.
