@@ -39,11 +39,13 @@ const rulebook: Plugin[] = [
   },
 ];
 
-/** The floating delta and the swipeable row are all that use worklets in the preview. */
+/** All the code in the preview that uses worklets. */
 const worklets: Plugin = {
   name: 'worklets',
   transform: {
-    filter: {id: /\/(FloatingDelta\.tsx|ReanimatedSwipeable\/.*\.js)$/},
+    filter: {
+      id: /\/((FloatingDelta|FlashView)\.tsx|ReanimatedSwipeable\/.*\.js)$/,
+    },
     handler: (code, filename) =>
       transformSync(code, {
         filename,

@@ -190,3 +190,26 @@ test('scrolling a turned sheet from a stepper changes nothing', async ({
   await expect(phone.find('damage-2-1-value')).toHaveText('0');
   await expectLives(phone, 40, 40, 40, 40);
 });
+
+test('a half is lit only while it is pressed, however often its panel is redrawn', async ({
+  phone,
+  page,
+}) => {
+  const lit = () =>
+    page
+      .getByTestId(/^(plus|minus)-\d$/)
+      .evaluateAll(halves =>
+        halves
+          .filter(half => getComputedStyle(half.firstChild).opacity !== '0')
+          .map(half => half.dataset.testid),
+      );
+  await phone.tap('tile-1-0-0', 'pad-1-21');
+  await expect(phone.find('out-1')).toBeVisible();
+  expect(await lit()).toEqual([]);
+  await phone.touch('touchStart', await phone.aim('minus-0'));
+  await expect.poll(lit).toEqual(['minus-0']);
+  await phone.touch('touchEnd');
+  await phone.tap('table-menu', 'menu-reset', 'confirm-yes');
+  await expectLives(phone, 40, 40, 40, 40);
+  expect(await lit()).toEqual([]);
+});

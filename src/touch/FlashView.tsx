@@ -1,12 +1,16 @@
 import {useImperativeHandle} from 'react';
 import {View} from 'react-native';
-import Animated, {useSharedValue} from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import {common} from '../theme';
 import type {PressedViewProps} from './PressedView';
 
 /** A `PressedView` that costs more to mount, but whose press needs no render at all. */
 const FlashView = ({fingers, pressedStyle, ...props}: PressedViewProps) => {
   const opacity = useSharedValue(0);
+  const flash = useAnimatedStyle(() => ({opacity: opacity.get()}));
   useImperativeHandle(fingers, () => {
     let count = 0;
     return change => {
@@ -17,7 +21,7 @@ const FlashView = ({fingers, pressedStyle, ...props}: PressedViewProps) => {
   return (
     <View collapsable={false} {...props}>
       <Animated.View
-        style={[props.style, common.overlay, pressedStyle, {opacity}]}
+        style={[props.style, common.overlay, pressedStyle, flash]}
       />
     </View>
   );
