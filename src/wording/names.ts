@@ -13,7 +13,7 @@ export const isolate = (name: string): string =>
 export const nameOf = (players: readonly Player[], playerId: string): string =>
   isolate(findPlayer(players, playerId).name);
 
-export const isSameName = (one: string, other: string): boolean =>
+const readsAlike = (one: string, other: string): boolean =>
   one.toLowerCase() === other.toLowerCase();
 
 /** Whether another player, or a commander of theirs, goes by this name too. */
@@ -26,7 +26,7 @@ export const isNameShared = (
     other =>
       other.id !== ownerId &&
       [other.name, ...(other.commanders ?? [])].some(one =>
-        isSameName(one, name),
+        readsAlike(one, name),
       ),
   );
 
@@ -52,7 +52,7 @@ const lettersOf = (name: string): string[] =>
 const forksBetween = (letters: string[], other: string[]): number[] => {
   const shared = Math.min(letters.length, other.length);
   for (let index = 0; index < shared; index++) {
-    if (!isSameName(letters[index], other[index])) {
+    if (!readsAlike(letters[index], other[index])) {
       return [index];
     }
   }
@@ -88,7 +88,7 @@ export const labelsOf = (names: string[]): string[][] => {
   return shortLabels(bare).map((short, index) => {
     const [name, word] = [names[index], words[index]];
     const isWordShared = names.some(
-      (other, place) => other !== name && isSameName(words[place], word),
+      (other, place) => other !== name && readsAlike(words[place], word),
     );
     if (UNNAMED.test(name)) {
       return [name, name.replace(UNNAMED, 'P$1')];

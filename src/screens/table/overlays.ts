@@ -80,14 +80,12 @@ export const createOverlays = (seating: Seating, area: Box): Overlays => {
     area,
     ...NOTHING_OPEN,
   }));
+  // Seats, by when each last opened a pad or a sheet.
   let newestFirst: number[] = [];
-  const touch = (seat: number): void => {
-    newestFirst = [seat, ...newestFirst.filter(other => other !== seat)];
-  };
   const overlays: Overlays = {
     ...store,
     setPad(seat, request) {
-      touch(seat);
+      newestFirst = [seat, ...newestFirst.filter(other => other !== seat)];
       store.setState(({pads}) => ({pads: {...pads, [seat]: request}}));
     },
     openSheet(sheet) {
