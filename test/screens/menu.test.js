@@ -43,6 +43,21 @@ test.each([0, 1, 2, 3])(
   },
 );
 
+test.each([
+  [0, 1],
+  [1, 3],
+])(
+  'First player passes over those who are out: byte %d marks seat %d',
+  async (byte, seat) => {
+    await resume(
+      playAll(sampleSetup(), [add(life(1), -40), add(life(3), -40)]).game,
+      {randomBytes: count => new Uint8Array(count).fill(byte)},
+    );
+    await activate('table-menu', 'menu-first');
+    expect(screen.getByTestId(/^first-/).props.testID).toBe(`first-${seat}`);
+  },
+);
+
 test('the result and the past game show the finishing order, and whose commander did it', async () => {
   await resumeAfter(add(life(1), -30), add(life(4), -35), add(cell(2, 3), 21));
   await activate('open-sheet-2', 'action-each', 'amount-10', 'declare-result');

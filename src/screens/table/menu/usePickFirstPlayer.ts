@@ -5,7 +5,7 @@ import {usePlayers, useSession, useStores} from '../../../state/hooks';
 import {announce} from '../../../touch/screenReader';
 import {useOverlays} from '../overlays';
 
-/** Marks a random seat, until someone's numbers change. */
+/** Marks a random player who is still in, until someone's numbers change. */
 export const usePickFirstPlayer = (): (() => void) => {
   const {device, games, tick} = useStores();
   const overlays = useOverlays();
@@ -16,9 +16,10 @@ export const usePickFirstPlayer = (): (() => void) => {
   );
   return () => {
     const [roll] = rollDice(players.length, 1, device.randomBytes);
-    overlays.setState({menu: undefined, firstSeat: roll - 1});
+    const {seat, name} = players[roll - 1];
+    overlays.setState({menu: undefined, firstSeat: seat});
     tick();
-    announce(`${players[roll - 1].name} goes first`);
+    announce(`${name} goes first`);
     const stop = games.subscribe(({session}, was) => {
       if (session?.tallies !== was.session?.tallies) {
         stop();
