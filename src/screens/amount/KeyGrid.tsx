@@ -6,6 +6,7 @@ import type {Size} from '../../geometry';
 import {colors, radius, type} from '../../theme';
 import KeyArea from '../../touch/KeyArea';
 import {asButton} from '../../touch/screenReader';
+import {LEAST_TEXT} from '../../wording/textFit';
 
 export interface PadKey {
   testID: string;
@@ -99,7 +100,7 @@ const KeyGrid = ({
                 color={colors.redText}
                 style={[
                   styles.skull,
-                  {fontSize: Math.max(10, fontSize * 0.42)},
+                  {fontSize: Math.max(LEAST_TEXT, fontSize * 0.42)},
                 ]}
               />
             )}

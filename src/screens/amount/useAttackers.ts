@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {useShallow} from 'zustand/react/shallow';
 import {hasPartners} from '../../game/commanders';
+import {commanderKey} from '../../game/gauges';
 import {usePlayers, useSession} from '../../state/hooks';
 import {attackersOf} from '../../wording/attackers';
 import type {Attacker} from '../../wording/attackers';
@@ -20,6 +21,17 @@ export const useAttackers = (): Attacker[][] => {
   return useMemo(
     () => (partners ? attackersOf(players, partners) : []),
     [players, partners],
+  );
+};
+
+/** Whether a player has damage from any of these commanders. */
+export const useIsHitBy = (
+  playerId: string,
+  attackers: Attacker[],
+): boolean => {
+  const keys = attackers.map(({commander}) => commanderKey(commander));
+  return useSession(({tallies}) =>
+    keys.some(key => tallies[playerId].commanderDamage[key]),
   );
 };
 

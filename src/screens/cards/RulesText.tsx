@@ -1,4 +1,5 @@
 import {StyleSheet, Text, View} from 'react-native';
+import {spansOf} from '../../services/spans';
 import {type} from '../../theme';
 import SymbolDisc from './SymbolDisc';
 
@@ -28,15 +29,13 @@ const Paragraph = ({text}: RulesTextProps) => {
       style={styles.flow}>
       {text.match(/\S+ ?/g)?.map((word, place) => (
         <View key={place} style={[styles.flow, styles.word]}>
-          {word.split(SYMBOL).map((piece, index) =>
-            index % 2 === 1 ? (
-              <SymbolDisc key={index} symbol={piece} />
+          {spansOf(word, SYMBOL).map((span, index) =>
+            span.matched ? (
+              <SymbolDisc key={index} symbol={span.text} />
             ) : (
-              !!piece && (
-                <Text key={index} style={type.prose}>
-                  {piece}
-                </Text>
-              )
+              <Text key={index} style={type.prose}>
+                {span.text}
+              </Text>
             ),
           )}
         </View>

@@ -1,9 +1,9 @@
+import {spansOf} from '../spans';
+import type {Span} from '../spans';
 import {wholeText} from './parts';
 import type {Passage} from './parts';
 import {matches} from './query';
 import type {RuleQuery} from './query';
-import {spansOf} from './spans';
-import type {Span} from './spans';
 
 const USUAL_LENGTH = 170;
 const GREATEST_LENGTH = 300;

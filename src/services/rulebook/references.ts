@@ -1,7 +1,7 @@
 import type {Chapter} from '../../types/rulebook';
+import {spansOf} from '../spans';
 import {GLOSSARY} from './parts';
 import type {Part, Place} from './parts';
-import {spansOf} from './spans';
 import {namesIn} from './topics';
 
 export type Destination = Place | {chapter: Chapter};

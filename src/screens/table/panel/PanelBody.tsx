@@ -1,11 +1,10 @@
 import {memo} from 'react';
 import {usePicture} from '../../../hooks/usePicture';
-import {commanderKey} from '../../../game/gauges';
 import type {Player} from '../../../game/types';
 import {seenSize} from '../../../seating/places';
 import type {Place} from '../../../seating/places';
-import {useSession} from '../../../state/hooks';
 import type {Attacker} from '../../../wording/attackers';
+import {useIsHitBy} from '../../amount/useAttackers';
 import Artwork from './Artwork';
 import {planControls} from './controlPlan';
 import Halves from './Halves';
@@ -29,11 +28,7 @@ const PanelBody = ({
   const art = usePicture(artUrl);
   const size = seenSize(place);
   const opponents = attackers.filter((_, owner) => owner !== seat);
-  const ownKeys =
-    attackers[seat]?.map(({commander}) => commanderKey(commander)) ?? [];
-  const hasOwn = useSession(({tallies}) =>
-    ownKeys.some(key => tallies[id].commanderDamage[key]),
-  );
+  const hasOwn = useIsHitBy(id, attackers[seat] ?? []);
   const plan = planControls(size, opponents.length, hasOwn);
   return (
     <>

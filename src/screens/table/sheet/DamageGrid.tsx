@@ -5,12 +5,11 @@ import Label from '../../../components/Label';
 import Tappable from '../../../components/Tappable';
 import {commanderKey} from '../../../game/gauges';
 import type {Player} from '../../../game/types';
-import {useSession} from '../../../state/hooks';
 import {colors, common, space, type} from '../../../theme';
 import Layer from '../../../touch/Layer';
 import type {Attacker} from '../../../wording/attackers';
 import {isolate} from '../../../wording/names';
-import {useAttackers} from '../../amount/useAttackers';
+import {useAttackers, useIsHitBy} from '../../amount/useAttackers';
 import DamageRow from './DamageRow';
 
 interface DamageGridProps {
@@ -20,12 +19,7 @@ interface DamageGridProps {
 const DamageGrid = ({player}: DamageGridProps) => {
   const attackers = useAttackers();
   const own = attackers[player.seat];
-  const ownHasHit = useSession(({tallies}) =>
-    own.some(
-      ({commander}) =>
-        tallies[player.id].commanderDamage[commanderKey(commander)],
-    ),
-  );
+  const ownHasHit = useIsHitBy(player.id, own);
   // Once shown it stays, so that stepping it down to 0 takes nothing from under the finger.
   const [opened, setOpened] = useState(false);
   if (ownHasHit && !opened) {
