@@ -1,4 +1,5 @@
-import {createContext, useContext, useLayoutEffect, useMemo} from 'react';
+import {createContext, useLayoutEffect, useMemo} from 'react';
+import {useProvided} from '../hooks/useProvided';
 import type {Surface} from './tapRuns';
 import type {Touches} from './touches';
 
@@ -13,13 +14,8 @@ export interface TouchScope {
 
 export const TouchContext = createContext<TouchScope | undefined>(undefined);
 
-export const useTouchScope = (): TouchScope => {
-  const scope = useContext(TouchContext);
-  if (!scope) {
-    throw new Error('A control was drawn outside <TouchRoot>');
-  }
-  return scope;
-};
+export const useTouchScope = (): TouchScope =>
+  useProvided(TouchContext, 'A control was drawn outside <TouchRoot>');
 
 /** The scope with one more surface, which retires when it goes or its `look` changes. */
 export const useSurface = (look?: unknown): TouchScope => {

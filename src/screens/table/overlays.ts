@@ -1,8 +1,9 @@
-import {createContext, useContext} from 'react';
+import {createContext} from 'react';
 import {createStore, useStore} from 'zustand';
 import type {StoreApi} from 'zustand';
 import {overlap} from '../../geometry';
 import type {Box} from '../../geometry';
+import {useProvided} from '../../hooks/useProvided';
 import type {Place, Seating} from '../../seating/places';
 import {sheetPlaces, typingPlace} from '../../seating/sheetPlaces';
 import {stepBack} from '../amount/requests';
@@ -160,13 +161,8 @@ export const createOverlays = (seating: Seating, area: Box): Overlays => {
 
 export const OverlaysContext = createContext<Overlays | undefined>(undefined);
 
-export const useOverlays = (): Overlays => {
-  const overlays = useContext(OverlaysContext);
-  if (!overlays) {
-    throw new Error('useOverlays was called outside the Table');
-  }
-  return overlays;
-};
+export const useOverlays = (): Overlays =>
+  useProvided(OverlaysContext, 'useOverlays was called outside the Table');
 
 export const useOverlay = <T>(select: (state: OverlayState) => T): T =>
   useStore(useOverlays(), select);
